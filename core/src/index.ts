@@ -1,4 +1,5 @@
 export * from './limits';
+export * from './mark';
 export * from './problems';
 export * from './refusals';
 export * from './subscription';

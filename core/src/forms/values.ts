@@ -108,3 +108,9 @@ export function readValues(
     }
     return { values: Object.fromEntries(entries), problems };
 }
+
+/** The uploads that a submission's file fields name. */
+export function uploadIdsIn(fields: Field[], input: Record<string, unknown>): string[] {
+    const fileFields = fields.filter((field) => field.type === 'file');
+    return Object.values(readValues(fileFields, input).values).flat();
+}

@@ -1,13 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuerySchema, personSchema } from './common';
-import {
-    outcomeSchema,
-    requestSchema,
-    requestStatusSchema,
-    taskStateSchema,
-    valueSchema,
-} from './requests';
-import { stepModeSchema } from './templates';
+import { idSchema, pageQuerySchema, personSchema } from './common';
+import { requestSchema, requestStatusSchema, taskSchema, valueSchema } from './requests';
 
 export const valueKindSchema = z.enum(['text', 'number', 'date', 'single', 'multi', 'file']);
 export type ValueKind = z.infer<typeof valueKindSchema>;
@@ -42,15 +35,20 @@ export type RequestRow = z.infer<typeof requestRowSchema>;
 export const inboxRowSchema = requestRowSchema.omit({ id: true }).extend({
     requestId: idSchema,
     taskId: idSchema.optional(),
-    task: z
-        .object({
-            state: taskStateSchema,
+    task: taskSchema
+        .pick({
+            approverId: true,
+            approverName: true,
+            state: true,
+            skipReason: true,
+            skippedBy: true,
+            createdAt: true,
+            actedAt: true,
+        })
+        .extend({
             stepName: z.string(),
-            mode: stepModeSchema,
             needsSignature: z.boolean(),
-            createdAt: instantSchema,
             takenBy: personSchema.nullable(),
-            outcome: outcomeSchema.nullable(),
         })
         .optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuerySchema } from './common';
+import { idSchema, instantSchema } from './common';
 
 export const notificationKindSchema = z.enum(['task', 'result', 'cc']);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
@@ -16,9 +16,6 @@ export const notificationSchema = z.object({
 });
 export type MemberNotification = z.infer<typeof notificationSchema>;
 
-export const notificationsQuerySchema = pageQuerySchema.extend({ requestId: idSchema });
-export type NotificationsQuery = z.infer<typeof notificationsQuerySchema>;
-
 /** What the live connection says. It carries ids only, and the app fetches the rest. */
 export const liveEventSchema = z.discriminatedUnion('type', [
     z.object({ type: z.enum(['ready', 'heartbeat', 'templates', 'members', 'organisation']) }),
@@ -27,3 +24,5 @@ export const liveEventSchema = z.discriminatedUnion('type', [
 export type LiveEvent = z.infer<typeof liveEventSchema>;
 
 export const LIVE = { path: '/api/v1/live', heartbeatMs: 20_000, signedOutCode: 4401 } as const;
+
+export const ANDROID_CHANNEL_ID = 'approvals';

@@ -27,9 +27,10 @@ export function pendingTaskOf(request: ApprovalRequest, memberId: string): Task 
 
 /** Those who were replaced or deactivated have left the step; those who stepped aside have not. */
 export function memberIdsInStep(step: RequestStep): string[] {
-    return step.tasks
-        .filter(({ skipReason }) => skipReason !== 'replaced' && skipReason !== 'deactivated')
-        .map((task) => task.approverId);
+    const staying = step.tasks.filter(
+        ({ skipReason }) => skipReason !== 'replaced' && skipReason !== 'deactivated',
+    );
+    return [...new Set(staying.map((task) => task.approverId))];
 }
 
 export function circumstancesOf(request: ApprovalRequest, directory: Directory): Circumstances {

@@ -1,0 +1,4 @@
+export * from './evidence';
+export * from './people';
+export * from './requests';
+export * from './templates';

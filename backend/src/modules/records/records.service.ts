@@ -1,0 +1,28 @@
+import { Refusal, tasksOf } from '@nodmark/core';
+import type { Context } from '../../context';
+import { describeOrganisation } from '../organisations/organisations.service';
+import { verifyRequest } from '../signatures/verifyRequest';
+
+export async function makeRecord(
+    context: Context,
+    id: string,
+): Promise<{ fileName: string; pdf: Buffer }> {
+    const { files, printer, sealKeys, caller, now } = context;
+    const { request, seals, verification } = await verifyRequest(context, id);
+    if (request.status === 'in_progress') throw new Refusal('request_not_finished');
+    if (!verification.intact) throw new Refusal('verification_failed');
+
+    const imageIds = tasksOf(request).flatMap((task) => task.signature?.uploadId ?? []);
+    const pdf = await printer.print({
+        request,
+        seals,
+        organisationName: (await describeOrganisation(context)).name,
+        locale: caller.locale,
+        timeZone: caller.timeZone,
+        madeAt: now(),
+        imageFiles: Object.fromEntries(imageIds.map((imageId) => [imageId, files.pathOf(imageId)])),
+        key: sealKeys.current,
+        keysDir: sealKeys.directory,
+    });
+    return { fileName: `Nodmark-${request.serialNo}.pdf`, pdf };
+}

@@ -1,0 +1,5 @@
+import { startSharedServers } from '../support/shared';
+
+export default async function globalSetup() {
+    globalThis.stopSharedServers = await startSharedServers(2);
+}
