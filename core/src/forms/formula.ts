@@ -2,6 +2,7 @@ import Big from 'big.js';
 import jsep from 'jsep';
 import { LIMITS } from '../limits';
 import type { Fault } from '../problems';
+import { inPlainWidth } from './numbers';
 
 type Sign = '+' | '-' | '*' | '/';
 type Term = { number: string } | { key: string } | { sign: Sign; left: Term; right: Term };
@@ -41,7 +42,7 @@ function termOf(expression: jsep.Expression, keys: string[]): Term {
 }
 
 const inAsciiSigns = (text: string): string =>
-    text.normalize('NFKC').replace(/[−–×÷]/g, (sign) => TYPED_SIGNS[sign] ?? sign);
+    inPlainWidth(text).replace(/[−–×÷]/g, (sign) => TYPED_SIGNS[sign] ?? sign);
 
 export function parseFormula(expression: string): Formula | Fault {
     const braced = expression.replace(/｛/g, '{').replace(/｝/g, '}');

@@ -19,6 +19,11 @@ export function decimalFault(text: string): Fault | null {
     };
 }
 
+/** Folds full-width characters and odd spaces only: folding everything would read `10²` as 102. */
+export function inPlainWidth(text: string): string {
+    return text.replace(/[！-～\s]/g, (character) => character.normalize('NFKC'));
+}
+
 /** Thousands (1,234,567) or lakhs (12,34,567), with one kind of separator. */
 const GROUPED = /^(?:[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*|[1-9]\d?,(?:\d{2},)+)\d{3}$/;
 
@@ -40,8 +45,7 @@ function readWithDecimalMark(unsigned: string, mark: string): string | null {
  * The device's decimal mark matters only to text with two readings, such as `8,000`.
  */
 export function parseTypedNumber(typed: string, deviceDecimalMark: string): string | null {
-    const text = typed
-        .normalize('NFKC')
+    const text = inPlainWidth(typed)
         .replace(/\p{Cf}/gu, '')
         .replace(/[−–]/g, '-')
         .replace(/。/g, '.')

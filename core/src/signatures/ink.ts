@@ -15,7 +15,7 @@ const STROKE_ELONGATION = 4;
 /** Marks thicker than this are blocks rather than dots. */
 const DOT_THICKNESS = 24;
 /** No handwriting covers this much of its picture. */
-const SOLID_COVERAGE = 0.8;
+const SOLID_COVERAGE = 0.6;
 
 /** One connected patch of ink. */
 interface Mark {

@@ -145,7 +145,7 @@ function drawTask(sheet: Sheet, task: Task, step: RequestStep): void {
     if (task.approverId === request.applicantId) page.row([words.ownRequest, MUTED, RIGHT]);
     if (comment) page.row([`“${comment}”`, BODY, RIGHT]);
     if (signature) drawSignature(sheet, signature, step);
-    page.y += 5;
+    page.y += signature ? 12 : 5;
 }
 
 function drawSteps(sheet: Sheet): void {

@@ -16,6 +16,13 @@ export interface Column {
 export const PAGE = { width: 595.28, height: 841.89, margin: 52, footer: 64 };
 const LEADING = 1.5;
 
+const RUN_OPTIONS: PDFKit.Mixins.TextOptions = {
+    lineBreak: false,
+    baseline: 'alphabetic',
+    // Glyph composition splits ị in two, and copied text loses the dot. The types omit this form.
+    features: { ccmp: false } as never,
+};
+
 const words = new Intl.Segmenter('en', { granularity: 'word' });
 const letters = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
@@ -64,7 +71,7 @@ export class Typesetter {
         for (const run of runsOf(text, style.weight ?? '400Regular')) {
             this.fontFor(run, style)
                 .fillColor(style.colour)
-                .text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+                .text(run.text, x, baseline, RUN_OPTIONS);
             x += this.pdf.widthOfString(run.text);
         }
     }

@@ -26,11 +26,11 @@ async function writeRole(
 ): Promise<ApproverRole> {
     const { orgId } = context.caller;
     await changeDirectory(context, orgId, async (tx) => {
+        found(await write(tx));
         const ours = and(eq(members.orgId, orgId), inArray(members.id, role.memberIds));
         if ((await tx.$count(members, ours)) < role.memberIds.length) {
             refuseProblems([{ path: 'memberIds', code: 'unknown_member' }]);
         }
-        found(await write(tx));
     }).catch(
         refuseOn('approver_roles_name', () => new Refusal('role_name_taken', { field: 'name' })),
     );
