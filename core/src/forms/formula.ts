@@ -70,12 +70,6 @@ export function keysInFormula(expression: string): string[] {
     return 'keys' in formula ? formula.keys : [];
 }
 
-export function renameKeyInFormula(expression: string, from: string, to: string): string {
-    return expression.replace(KEY_REFERENCE, (match, key: string) =>
-        key.trim() === from ? `{${to}}` : match,
-    );
-}
-
 /** Dividing only once, at the end, keeps `0.025 ÷ 3 × 3` exact. */
 type Fraction = [numerator: Big, denominator: Big];
 export type NoResult = 'formula_no_result' | 'formula_too_large';

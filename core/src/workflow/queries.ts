@@ -109,3 +109,9 @@ export function requireOpenTask(request: ApprovalRequest, taskId: string, ownerI
     if (outcome) throw new Refusal('already_handled', { outcome });
     return task;
 }
+
+/** Whether several people could each decide the current step alone. */
+export function isSharedWithOthers(request: ApprovalRequest): boolean {
+    const { mode, tasks } = currentStepOf(request);
+    return mode === 'any' && tasks.filter(isPending).length > 1;
+}
