@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { cpSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { resolvePackageFile } from '@nodmark/backend/config/paths';
@@ -21,6 +22,10 @@ export function startAppServer({
     apiUrl: string;
     isLocal: boolean;
 }): AppServer {
+    const cwd = path.join(import.meta.dirname, 'app');
+    // Expo takes the page's HTML only from inside its own folder.
+    cpSync(path.join(cwd, '../../mobile/public'), path.join(cwd, 'public'), { recursive: true });
+
     const command = [
         resolvePackageFile('expo/bin/cli'),
         'start',
@@ -30,7 +35,7 @@ export function startAppServer({
     ];
     // A warm cache would keep an earlier API address.
     const expo = spawn(process.execPath, [...command, '--clear'], {
-        cwd: path.join(import.meta.dirname, 'app'),
+        cwd,
         stdio: ['ignore', 'inherit', 'inherit'],
         // Without these, Expo calls its own hosts.
         env: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../../constants/theme';
 import type { Binding } from '../../hooks/useForm';
+import { useWide } from '../../hooks/useWide';
 import { CountBadge } from './Badges';
 import type { Option } from './FieldFrame';
 import { layout, Row } from './Layout';
@@ -13,6 +14,7 @@ interface Props<T extends string> extends Binding<T> {
 }
 
 export function TopTabs<T extends string>({ tabs, value, onChange }: Props<T>): ReactElement {
+    const isWide = useWide();
     return (
         <Row role="tablist" gap={0} style={styles.tabs}>
             {tabs.map((tab) => {
@@ -24,7 +26,12 @@ export function TopTabs<T extends string>({ tabs, value, onChange }: Props<T>): 
                         label={tab.label}
                         aria-selected={isOn}
                         onPress={() => onChange(tab.value)}
-                        style={[layout.centered, styles.tab, isOn && styles.on]}
+                        style={[
+                            layout.centered,
+                            styles.tab,
+                            isWide ? styles.snug : layout.fill,
+                            isOn && styles.on,
+                        ]}
                     >
                         <Text variant="label" color={isOn ? colors.action : colors.muted}>
                             {tab.label}
@@ -40,12 +47,12 @@ export function TopTabs<T extends string>({ tabs, value, onChange }: Props<T>): 
 const styles = StyleSheet.create({
     tabs: { paddingHorizontal: 16 },
     tab: {
-        flex: 1,
         flexDirection: 'row',
         gap: 6,
         minHeight: sizes.control,
         borderBottomWidth: 2,
         borderColor: 'transparent',
     },
+    snug: { paddingHorizontal: 24 },
     on: { borderColor: colors.action },
 });

@@ -71,7 +71,7 @@ export function DecisionBar(props: DecisionProps): ReactElement {
                     <Button
                         kind="approve"
                         flex={2}
-                        icon={needsSignature ? 'pencil' : 'checkmark'}
+                        icon={needsSignature ? 'create-outline' : 'checkmark'}
                         label={t('decision.approve')}
                         needsServer
                         disabled={!checked.ok}

@@ -131,12 +131,11 @@ const styles = StyleSheet.create({
     greeting: { paddingHorizontal: 16, paddingVertical: 20 },
     rise: {
         height: radii.page,
-        marginBottom: -12,
         borderTopLeftRadius: radii.page,
         borderTopRightRadius: radii.page,
         backgroundColor: colors.page,
     },
-    counts: { alignItems: 'stretch' },
+    counts: { alignItems: 'stretch', marginTop: -12 },
     count: { flex: 1, gap: 8, padding: 12, paddingRight: 4 },
     wideCount: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16 },
 });

@@ -49,9 +49,8 @@ function InboxCard({ row, isGone, isLocked }: SteadyRow<InboxRow>): ReactElement
     return (
         <RequestCard
             {...card}
-            byline={[applicantName, stepName, needsSignature && t('inbox.toSign')]
-                .filter(Boolean)
-                .join(' · ')}
+            byline={`${applicantName} · ${stepName}`}
+            needsSignature={needsSignature}
             chips={[
                 isGone
                     ? { label: t('inbox.handled'), tone: 'quiet' }

@@ -7,7 +7,7 @@ import { glyphOf } from '../../constants/templateIcons';
 import { colors } from '../../constants/theme';
 import { formatTime, formatValue } from '../../i18n/format';
 import { Chip, STATUS_TONES, type ChipContent } from '../common/Badges';
-import { IconTile } from '../common/Icon';
+import { Icon, IconTile } from '../common/Icon';
 import { Column, layout, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -27,6 +27,7 @@ interface Props {
     /** The request's status unless given. */
     chips?: (ChipContent | false)[];
     note?: string;
+    needsSignature?: boolean;
     isLocked?: boolean;
 }
 
@@ -36,6 +37,7 @@ export function RequestCard({
     byline,
     chips,
     note,
+    needsSignature,
     isLocked,
 }: Props): ReactElement {
     const { t } = useTranslation();
@@ -50,6 +52,7 @@ export function RequestCard({
         summary,
         ...shownChips.map((chip) => chip.label),
         note,
+        needsSignature && t('inbox.toSign'),
         row.serialNo,
     ];
 
@@ -68,6 +71,7 @@ export function RequestCard({
                         {byline}
                     </Text>
                 </Column>
+                {needsSignature && <Icon name="create-outline" />}
                 {row.unread && <View style={styles.unread} />}
             </Row>
             {summary !== '' && (

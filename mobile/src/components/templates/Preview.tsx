@@ -1,6 +1,8 @@
 import { buildPath, type Definition, type Member } from '@nodmark/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { Column, Section } from '../common/Layout';
 import { SelectField } from '../common/SelectField';
@@ -52,8 +54,18 @@ export const Preview = memo(function Preview({
         </Section>,
     ];
     return (
-        <Column role="region" aria-label={t('editor.part.preview')} gap={20}>
+        <Column role="region" aria-label={t('editor.part.preview')} gap={20} style={styles.frame}>
             {pathFirst ? sections.reverse() : sections}
         </Column>
     );
+});
+
+const styles = StyleSheet.create({
+    frame: {
+        padding: 14,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: colors.inputBorder,
+        borderRadius: radii.card,
+    },
 });

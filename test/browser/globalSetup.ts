@@ -1,0 +1,3 @@
+import { startSharedServers } from '../support/shared';
+
+export default () => startSharedServers(1);
