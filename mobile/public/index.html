@@ -23,6 +23,10 @@
             #root {
                 display: flex;
             }
+            select {
+                appearance: none;
+                text-overflow: ellipsis;
+            }
             :focus-visible {
                 outline: 2px solid #3b82f6;
                 outline-offset: 1px;

@@ -111,6 +111,17 @@ test('F9: decisions are disabled while offline, and the screen catches up afterw
     await app.sees('Already handled', 'Bob rejected ·');
 });
 
+test("a double tap approves one step, though the next is the same person's", async ({
+    open,
+    office: { ann, submitTo },
+}) => {
+    const { request, path } = await submitTo(anyOf([ann]), anyOf([ann], { name: 'Next' }));
+    const app = await open(ann, path);
+    await app.button('Approve').dblclick({ delay: 120 });
+    await app.button('Approve').hover();
+    expect(await ann.read(request)).toMatchObject({ status: 'in_progress', currentStepIndex: 1 });
+});
+
 test('a large group folds into one line', async ({ open }) => {
     const [admin, ...others] = await createOffice(
         shared().url,

@@ -11,6 +11,9 @@ export async function addField(app, label, { type, fill, insert = [] } = {}) {
 export async function pickPeople(app, label, ...names) {
     for (const name of names) {
         await app.fill({ [label]: name });
-        await app.press(new RegExp(`^${name}`));
+        await app
+            .button(new RegExp(`^${name}`))
+            .last()
+            .click();
     }
 }

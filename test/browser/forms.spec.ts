@@ -167,6 +167,13 @@ test("asks before unsaved work is left, by the app's Back or the browser's", asy
 
     await app.press('Back', 'Save draft', 'Delete draft', 'Delete');
     await expect(app.text('Half done')).toHaveCount(0);
+
+    await app.press('Purchase');
+    await app.fill({ Note: 'Never mind' });
+    await app.page.evaluate(() => history.back());
+    await app.press('Discard');
+    await expect(app.button('Purchase')).toBeVisible();
+    await expect(app.page).toHaveURL('/new');
 });
 
 test('keeps what was typed as a draft when the session ends', async ({ form, office: { pat } }) => {

@@ -35,7 +35,9 @@ for (const [locale, words] of Object.entries({ en, zh })) {
                             Array.isArray(press) ? app.role(...press) : app.button(press)
                         ).click();
                     await expect(app.role('heading').first()).toBeVisible();
-                    await expect(app.role('progressbar')).toHaveCount(0);
+                    await expect(
+                        app.role('progressbar').or(app.page.locator('[aria-busy=true]')),
+                    ).toHaveCount(0);
                     await expect(app.page).toHaveTitle(/. · Nodmark$/);
                     await app.page.screenshot({ path: info.outputPath(`${name}.png`) });
 

@@ -26,14 +26,13 @@ export interface Submittable {
 export interface Form<Typed> extends Submittable {
     values: Typed;
     bind: <Name extends keyof Typed & string>(name: Name) => Binding<Typed[Name]>;
-    reset: (values?: Typed) => void;
 }
 
 /** Formik's state, checked by the schema that the server uses too. */
 export function useForm<Typed extends object, Checked>(
     schema: z.ZodType<Checked>,
     initialValues: Typed,
-    send: (values: Checked) => Promise<unknown>,
+    send: (values: Checked, resetTo: (values: Typed) => void) => Promise<unknown>,
 ): Form<Typed> {
     const action = useAction();
     const formik = useFormik({
@@ -42,7 +41,8 @@ export function useForm<Typed extends object, Checked>(
             const result = check(schema, values);
             return result.ok ? {} : messagesOf(result.problems);
         },
-        onSubmit: (values) => action.run(() => send(schema.parse(values))),
+        onSubmit: (typed, { resetForm }) =>
+            action.run(() => send(schema.parse(typed), (values) => resetForm({ values }))),
     });
     const refused = messagesOfError(action.error);
     const messages: Messages =
@@ -55,7 +55,6 @@ export function useForm<Typed extends object, Checked>(
         isDirty: formik.dirty,
         submit,
         action: { ...action, retry: submit, error: isShownAtInput ? undefined : action.error },
-        reset: (values) => formik.resetForm({ values }),
         bind: (name) => ({
             value: formik.values[name],
             error: messages[name],

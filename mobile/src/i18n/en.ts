@@ -16,7 +16,7 @@ export const en = {
         offline: 'The server cannot be reached. Check your connection.',
         timeout: 'The server did not answer in time.',
         capture:
-            'The signature could not be turned into an image, so nothing was approved. If your browser blocks canvas access, allow it for this site.',
+            'The signature could not be turned into an image, so nothing was approved. If your browser blocks canvas access, allow it and reload.',
         unexpected: 'Something went wrong. Please try again.',
     },
     common: {

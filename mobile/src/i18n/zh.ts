@@ -95,7 +95,7 @@ export const zh: typeof en = {
     failures: {
         offline: '无法连接服务器，请检查网络。',
         timeout: '服务器未能及时响应。',
-        capture: '签名未能生成图片，因此尚未批准。如果浏览器禁止读取画布，请为本站开启。',
+        capture: '签名未能生成图片，因此尚未批准。如果浏览器禁止读取画布，请允许后刷新页面。',
         unexpected: '出错了，请重试。',
     },
     common: {

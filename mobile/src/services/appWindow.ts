@@ -7,7 +7,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const appWindow: AppWindow = {
     origin: '',
     setTitle: () => undefined,
-    askBeforeClosing: () => () => undefined,
+    guardLeaving: () => () => undefined,
     onNetworkChange: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 };

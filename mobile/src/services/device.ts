@@ -26,8 +26,8 @@ export interface LocalFiles {
 
 export interface AppWindow {
     setTitle(title: string, language: string): void;
-    /** Makes closing or reloading ask first. Gives back a way to stop. */
-    askBeforeClosing(): () => void;
+    /** Makes closing, reloading and the browser's Back ask first. Gives back a way to stop. */
+    guardLeaving(ask: (leave: () => void) => void): () => void;
     onNetworkChange(listener: (isConnected: boolean) => void): () => void;
     /** Where the app was served from; empty on a phone. */
     origin: string;

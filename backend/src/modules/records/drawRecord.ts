@@ -38,7 +38,7 @@ const SIGNATURE = { width: 190, height: 46 };
 interface Sheet extends PrintJob {
     page: Typesetter;
     words: RecordWording;
-    timeOf(instant: string | null): string;
+    timeOf: (instant: string | null) => string;
 }
 
 function heading({ page }: Sheet, text: string): void {

@@ -93,6 +93,7 @@ export async function verifyRequest(context: Context, id: string): Promise<Audit
         const record = sealRecord({ request, task, sha256ByUpload, previousSeal, keyFingerprint });
         const key = publicKeys.get(keyFingerprint);
         const holds = key && format === SEAL_FORMAT && sealHolds(record, value, key);
+        const fault = key ? 'altered' : 'key_missing';
         return {
             taskId,
             format,
@@ -100,7 +101,7 @@ export async function verifyRequest(context: Context, id: string): Promise<Audit
             publicKey: key?.export({ type: 'spki', format: 'pem' }).toString() ?? null,
             record,
             seal: value,
-            result: key ? (holds ? 'intact' : 'altered') : 'key_missing',
+            result: holds ? 'intact' : fault,
         };
     });
     return { request, seals, verification: summarise(request, seals) };

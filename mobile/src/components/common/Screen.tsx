@@ -2,7 +2,14 @@ import { router, useIsFocused, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+    KeyboardAvoidingView,
+    Platform,
+    ScrollView,
+    StyleSheet,
+    View,
+    type ViewStyle,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../constants/theme';
 import { useWide } from '../../hooks/useWide';
@@ -30,15 +37,6 @@ export const centredAt = (maxWidth: number): ViewStyle => ({
     maxWidth,
     alignSelf: 'center',
 });
-
-/** A footer's buttons: across a phone, and to the right on a computer. */
-export function FooterButtons({ children }: { children: ReactNode }): ReactElement {
-    return (
-        <Row gap={10} style={useWide() && styles.wideButtons}>
-            {children}
-        </Row>
-    );
-}
 
 interface Props {
     title: string;
@@ -77,7 +75,11 @@ export function Screen({
     const color = isNavy ? colors.onNavy : colors.text;
 
     return (
-        <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+        <KeyboardAvoidingView
+            role="main"
+            behavior="padding"
+            style={[styles.page, !isFocused && styles.behind]}
+        >
             {isFocused && <StatusBar style={isNavy ? 'light' : 'dark'} />}
             <SafeAreaView
                 edges={['top', 'left', 'right']}
@@ -96,12 +98,7 @@ export function Screen({
                                 onPress={() => goBack(backTo)}
                             />
                         )}
-                        <Text
-                            variant={isWide ? 'title' : 'heading'}
-                            level={1}
-                            color={color}
-                            numberOfLines={2}
-                        >
+                        <Text variant={isWide ? 'title' : 'heading'} level={1} color={color}>
                             {title}
                         </Text>
                     </Row>
@@ -140,12 +137,13 @@ export function Screen({
 
 const styles = StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
+    // A browser would leave the tabs behind the current one in reach of the keyboard.
+    behind: { display: Platform.OS === 'web' ? 'none' : 'flex' },
     navy: { backgroundColor: colors.navy },
     white: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.rule },
-    titleBar: { minHeight: 56, paddingHorizontal: 16 },
+    titleBar: { minHeight: 56, paddingHorizontal: 16, paddingVertical: 6 },
     withBack: { paddingLeft: 4 },
     content: { padding: 16, paddingBottom: 32 },
     footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.rule },
-    wideButtons: { width: sizes.dialog, alignSelf: 'flex-end' },
     footerContent: { paddingHorizontal: 16, paddingVertical: 12 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Binding } from '../../hooks/useForm';
 import { FieldFrame, type FieldProps, type Option } from './FieldFrame';
+import { Icon } from './Icon';
 import { PickerBox } from './PickerBox';
 import { boxStyles } from './TextField';
 
@@ -52,13 +53,21 @@ export function SelectField<T extends string>({
                     </>
                 ),
                 android: <View style={[box, styles.outline]}>{picker}</View>,
-                default: picker,
+                default: (
+                    <View>
+                        {picker}
+                        <View style={styles.chevron}>
+                            <Icon name="chevron-down" />
+                        </View>
+                    </View>
+                ),
             })}
         </FieldFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    select: { width: '100%', paddingHorizontal: 10 },
+    select: { width: '100%', paddingRight: 40 },
+    chevron: { position: 'absolute', top: 14, right: 14, pointerEvents: 'none' },
     outline: { paddingHorizontal: 0 },
 });

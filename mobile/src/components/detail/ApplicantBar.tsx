@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { ask, showToast } from '../../stores/overlays.store';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/Notice';
-import { FooterButtons } from '../common/Screen';
+import { FooterButtons } from '../common/FooterButtons';
 
 export function ApplicantBar({ request }: { request: ApprovalRequest }): ReactElement {
     const { t } = useTranslation();

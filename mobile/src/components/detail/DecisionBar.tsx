@@ -17,7 +17,7 @@ import { Button } from '../common/Button';
 import { FieldMessage } from '../common/FieldFrame';
 import { Column, layout } from '../common/Layout';
 import { ErrorNotice } from '../common/Notice';
-import { FooterButtons } from '../common/Screen';
+import { FooterButtons } from '../common/FooterButtons';
 import { TextBox } from '../common/TextField';
 import { SignaturePad } from '../signature/SignaturePad';
 import { RejectSheet } from './RejectSheet';

@@ -7,15 +7,15 @@ import { detailOf } from '../../api/client';
 import { templatesApi } from '../../api/templates.api';
 import { useAction } from '../../hooks/useAction';
 import { useResource } from '../../hooks/useResource';
-import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { messagesOf, messagesOfError } from '../../i18n/describe';
 import { formatNames } from '../../i18n/format';
 import type { Draft } from '../../stores/drafts.store';
 import { showToast } from '../../stores/overlays.store';
 import { Button } from '../common/Button';
+import { FooterButtons } from '../common/FooterButtons';
 import { Beside, Row, Section } from '../common/Layout';
 import { ErrorNotice, Notice } from '../common/Notice';
-import { FooterButtons, Screen } from '../common/Screen';
+import { Screen } from '../common/Screen';
 import { ExpiryNotice } from '../organisation/ExpiryNotice';
 import { PathPreview } from '../timeline/PathPreview';
 import { FormChanges } from './FormChanges';
@@ -40,19 +40,20 @@ export function RequestForm({ initial, published }: Props): ReactElement {
     const navigation = useNavigation();
     const template = published ?? initial.template;
     const { fields } = template;
-    const { draft, form, isUnsaved, save, renewKey } = useDraft(initial, template);
+    const action = useAction();
+    const { draft, form, save, saveThen, allowLeaving, renewKey } = useDraft(
+        initial,
+        template,
+        action,
+    );
     const copiesLast = fields.some(({ type, copyFrom }) => type === 'copy' && copyFrom === 'last');
     const lastValues = useResource(copiesLast ? templatesApi.lastValues(template.id) : null);
-    const action = useAction();
     const [hasTried, setTried] = useState(false);
     const [progress, setProgress] = useState<UploadProgress | null>(null);
     const scroller = useRef<ScrollView>(null);
 
     // The notice about a new version is at the top.
     useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [template.version]);
-
-    const saveThen = (next: () => void): void => action.run(() => save(draft).then(next), 'save');
-    const allowLeaving = useUnsavedGuard(isUnsaved, saveThen);
 
     const reading = readForm(fields, form.entries, lastValues.data);
     const problems = reading.problems.filter((problem) => hasTried || !isUnfinished(problem));

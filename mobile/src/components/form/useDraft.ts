@@ -1,16 +1,18 @@
 import type { Template } from '@nodmark/core';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Action } from '../../hooks/useAction';
+import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { newId } from '../../services/newId';
 import { releaseFiles, saveDraft, type Draft } from '../../stores/drafts.store';
-import { currentMemberId } from '../../stores/session.store';
 import type { Entries } from './typedValues';
 import { useEntries, type EntriesForm } from './useEntries';
 
 interface DraftInHand {
     draft: Draft;
     form: EntriesForm;
-    isUnsaved: boolean;
+    saveThen: (next: () => void) => void;
+    allowLeaving: () => void;
     save: (draft: Draft) => Promise<void>;
     /** Makes the next submit a new request, rather than a repeat of one that went through. */
     renewKey: () => void;
@@ -20,7 +22,7 @@ const contentOf = ({ typed, files }: Entries): string =>
     JSON.stringify([typed, files.map((file) => file.id)]);
 
 /** A draft while its form is open. */
-export function useDraft(initial: Draft, template: Template): DraftInHand {
+export function useDraft(initial: Draft, template: Template, action: Action): DraftInHand {
     const navigation = useNavigation();
     const form = useEntries({ typed: initial.typed, files: initial.files });
     const [savedContent, setSavedContent] = useState(() => contentOf(initial));
@@ -34,9 +36,21 @@ export function useDraft(initial: Draft, template: Template): DraftInHand {
         [draft.files],
     );
 
+    async function save(saved: Draft): Promise<void> {
+        await saveDraft(saved);
+        setSavedContent(contentOf(saved));
+        form.setFiles((files) =>
+            files.map((file) => saved.files.find(({ id }) => id === file.id) ?? file),
+        );
+        // A reload now finds it.
+        if (navigation.isFocused()) router.setParams({ draft: saved.id });
+    }
+    const saveThen = (next: () => void): void => action.run(() => save(draft).then(next), 'save');
+    const guard = useUnsavedGuard(isUnsaved, saveThen);
+
     const close = useEffectEvent(async () => {
         // A session that ends closes the form with no chance to ask.
-        if (isUnsaved && currentMemberId() !== draft.memberId) await saveDraft(draft);
+        if (isUnsaved && !guard.isLifted()) await saveDraft(draft);
         await releaseFiles(draft, everHeldFileIds.current);
     });
     useEffect(() => () => void close(), []);
@@ -44,16 +58,9 @@ export function useDraft(initial: Draft, template: Template): DraftInHand {
     return {
         draft,
         form,
-        isUnsaved,
+        save,
+        saveThen,
+        allowLeaving: guard.lift,
         renewKey: () => setKey(newId()),
-        async save(saved) {
-            await saveDraft(saved);
-            setSavedContent(contentOf(saved));
-            form.setFiles((files) =>
-                files.map((file) => saved.files.find(({ id }) => id === file.id) ?? file),
-            );
-            // A reload now finds it.
-            if (navigation.isFocused()) router.setParams({ draft: saved.id });
-        },
     };
 }

@@ -6,7 +6,7 @@ import { serverUrl } from '../../api/client';
 import { membersApi } from '../../api/members.api';
 import { organisationApi } from '../../api/organisation.api';
 import { useAction } from '../../hooks/useAction';
-import { useForm, type Form } from '../../hooks/useForm';
+import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { formatTime } from '../../i18n/format';
@@ -72,15 +72,11 @@ function InviteCode(): ReactElement {
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
     const { t } = useTranslation();
-    const form: Form<{ email: string }> = useForm(
-        addressSchema,
-        { email: '' },
-        async ({ email }) => {
-            await membersApi.invite(email);
-            form.reset();
-            showToast(t('members.invited'));
-        },
-    );
+    const form = useForm(addressSchema, { email: '' }, async ({ email }, resetTo) => {
+        await membersApi.invite(email);
+        resetTo({ email: '' });
+        showToast(t('members.invited'));
+    });
     return (
         <FormSheet
             title={t('members.invite')}

@@ -3,7 +3,7 @@ import TIME_ZONES from '@vvo/tzdb/time-zones-names.json';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { organisationApi } from '../../api/organisation.api';
-import { useForm, type Form } from '../../hooks/useForm';
+import { useForm } from '../../hooks/useForm';
 import { useMe } from '../../hooks/useMe';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { showToast } from '../../stores/overlays.store';
@@ -17,15 +17,10 @@ import { SubscriptionCard } from './SubscriptionCard';
 function DetailsCard(): ReactElement {
     const { t } = useTranslation();
     const { name, timeZone } = useMe().organisation;
-    const form: Form<{ name: string; timeZone: string }> = useForm(
-        organisationChangeSchema,
-        { name, timeZone },
-        async (change) => {
-            await organisationApi.change(change);
-            form.reset(form.values);
-            showToast(t('common.saved'));
-        },
-    );
+    const form = useForm(organisationChangeSchema, { name, timeZone }, async (change, resetTo) => {
+        resetTo(await organisationApi.change(change));
+        showToast(t('common.saved'));
+    });
     useUnsavedGuard(form.isDirty);
     const zones = [...new Set([timeZone, 'UTC', ...TIME_ZONES])].sort();
 

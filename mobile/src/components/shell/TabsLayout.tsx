@@ -23,11 +23,7 @@ export function TabsLayout(): ReactElement {
         <Tabs
             backBehavior="fullHistory"
             tabBar={() => <TabBar />}
-            // A browser would leave the tabs behind the current one in reach of the keyboard.
-            screenOptions={({ navigation }) => ({
-                headerShown: false,
-                sceneStyle: !navigation.isFocused() && styles.hidden,
-            })}
+            screenOptions={{ headerShown: false }}
         >
             {TABS.map(({ route }) => (
                 <Tabs.Screen key={route} name={route} />
@@ -43,5 +39,4 @@ const styles = StyleSheet.create({
         borderColor: colors.rule,
         backgroundColor: colors.card,
     },
-    hidden: { display: 'none' },
 });

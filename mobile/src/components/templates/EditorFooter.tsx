@@ -9,7 +9,7 @@ import { showToast } from '../../stores/overlays.store';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { ErrorNotice } from '../common/Notice';
-import { FooterButtons } from '../common/Screen';
+import { FooterButtons } from '../common/FooterButtons';
 import type { Editor } from './useEditor';
 
 interface Props {

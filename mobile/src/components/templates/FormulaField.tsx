@@ -44,7 +44,7 @@ export function FormulaField({
                 {operands.map(({ key, label }, index) => (
                     <Pill
                         key={index}
-                        icon="add"
+
                         label={t('editor.insert', { name: label })}
                         text={label}
                         onPress={() => insert(`{${key}}`)}

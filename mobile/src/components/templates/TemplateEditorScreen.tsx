@@ -39,7 +39,7 @@ function TemplateEditor({
     const isWide = useWide();
     const editor = useEditor(template, people);
     const { saved, problems } = editor;
-    const allowLeaving = useUnsavedGuard(editor.isUnsaved);
+    const guard = useUnsavedGuard(editor.isUnsaved);
     const scroller = useRef<ScrollView>(null);
     // The preview may lag a keystroke behind, so that it never slows typing.
     const previewed = useDeferredValue(editor.settled);
@@ -60,7 +60,7 @@ function TemplateEditor({
     }
 
     function leave(): void {
-        allowLeaving();
+        guard.lift();
         router.dismissTo('/templates');
     }
 
