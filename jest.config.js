@@ -11,6 +11,24 @@ const onNode = {
     },
 };
 
+function onPhone(platform) {
+    const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    const scripts = '\\.[jt]sx?$';
+    const [transformer, options] = transform[scripts];
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots: ['<rootDir>/test/screens'],
+        setupFiles: ['<rootDir>/test/screens/nativeModules.ts'],
+        transform: {
+            [scripts]: [transformer, { ...options, configFile: './mobile/babel.config.js' }],
+        },
+        transformIgnorePatterns: [
+            '/node_modules/(?!@?react-native|@?expo|standard-navigation|@shopify|uuid)',
+        ],
+    };
+}
+
 module.exports = {
     testTimeout: 120_000,
     // Each worker may start servers of its own, and PostgreSQL allows 100 connections by default.
@@ -24,5 +42,7 @@ module.exports = {
             globalSetup: '<rootDir>/test/api/globalSetup.ts',
             globalTeardown: '<rootDir>/test/api/globalTeardown.ts',
         },
+        onPhone('ios'),
+        onPhone('android'),
     ],
 };
