@@ -3,6 +3,9 @@ import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
+// Core is TypeScript source. The others are hundreds of small modules, which cost memory apart.
+const BUNDLED = ['@nodmark/core', 'drizzle-orm', 'zod'];
+
 await build({
     entryPoints: ['src/index.ts', 'src/admin.ts', 'src/modules/records/records.worker.ts'],
     entryNames: '[name]',
@@ -11,7 +14,6 @@ await build({
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    // Core is TypeScript source, so it goes into the bundle.
-    external: Object.keys(dependencies).filter((name) => name !== '@nodmark/core'),
+    external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
     logLevel: 'warning',
 });

@@ -12,6 +12,7 @@ export function findField(fields: Field[], key: string | undefined): Field | und
 
 /** The field that says what this one holds: itself or, for a copy, its source. */
 export function originOf(field: Field, fields: Field[]): Field {
+    if (field.type !== 'copy') return field;
     const visited = new Set<Field>();
     let origin = field;
     while (origin.type === 'copy' && !visited.has(origin)) {

@@ -26,7 +26,8 @@ export const localFiles: LocalFiles = {
         const folder = new Directory(Paths.cache, 'shared');
         if (folder.exists) folder.delete();
         folder.create();
-        const file = folder.createFile(fileName, mimeType);
+        const file = new File(folder, fileName);
+        file.create();
         file.write(new Uint8Array(bytes));
         await shareAsync(file.uri, { mimeType });
     },

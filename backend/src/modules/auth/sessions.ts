@@ -23,6 +23,11 @@ export type Caller = Pick<MemberRow, 'id' | 'orgId' | 'displayName' | 'role' | '
         'timeZone' | 'trialEndsAt' | 'subscriptionStatus' | 'directoryRevision'
     > & { tokenHash: string; sessionEndsAt: string };
 
+export const isLiveSession = and(
+    eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+    gt(sessions.expiresAt, sql.placeholder('now')),
+);
+
 const callerByToken = prepared((db) =>
     db
         .select({
@@ -41,12 +46,7 @@ const callerByToken = prepared((db) =>
         .from(sessions)
         .innerJoin(members, and(eq(members.id, sessions.memberId), sql`${members.active}`))
         .innerJoin(organisations, eq(organisations.id, members.orgId))
-        .where(
-            and(
-                eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-                gt(sessions.expiresAt, sql.placeholder('now')),
-            ),
-        )
+        .where(isLiveSession)
         .prepare('caller_by_token'),
 );
 

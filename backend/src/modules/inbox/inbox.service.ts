@@ -1,9 +1,8 @@
-import type { InboxQuery, InboxRow, InboxTab, Page, PageQuery, Person } from '@nodmark/core';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { InboxQuery, InboxRow, InboxTab, Page, Person } from '@nodmark/core';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { prepared } from '../../db/database';
 import { jsonObject } from '../../db/json';
-import { pageLimit, PageOrder } from '../../db/paging';
+import { pagedList, type PageReader } from '../../db/paging';
 import { notifications, requests, tasks, templateVersions } from '../../db/schema';
 import { requestRowColumns, versionOfRequest } from '../requests/requestRows';
 import { isMyCopy, isMyHandledTask, isMyPendingTask } from './counts';
@@ -30,44 +29,39 @@ const taskColumns: Record<'taskId' | 'task', SQLWrapper> = {
     }),
 };
 
-type Lister = (context: Context, query: PageQuery) => Promise<Page<InboxRow>>;
+const requestColumns = { requestId: requests.id, ...requestRowColumns };
 
-function lister(
-    tab: InboxTab,
-    source: typeof tasks | typeof notifications,
-    order: PageOrder,
-    isMine: SQL,
-): Lister {
-    const row = jsonObject<Omit<InboxRow, 'taskId' | 'task'>>({
-        requestId: requests.id,
-        ...requestRowColumns,
-        ...(source === tasks && taskColumns),
-    });
-    const statement = prepared((db) =>
-        db
-            .select({ row, cursor: order.cursor })
-            .from(source)
-            .innerJoin(requests, eq(requests.id, source.requestId))
-            .innerJoin(templateVersions, versionOfRequest)
-            .where(and(isMine, order.afterCursor))
-            .orderBy(...order.sorting)
-            .limit(pageLimit)
-            .prepare(`inbox_${tab}`),
-    );
-    return ({ db, caller }, query) => order.read(statement(db), query, { memberId: caller.id });
-}
+const withRequest = (source: typeof tasks | typeof notifications): SQL => sql`
+    ${source} join ${requests} on ${requests.id} = ${source.requestId}
+    join ${templateVersions} on ${versionOfRequest}`;
 
-const LISTERS: Record<InboxTab, Lister> = {
-    pending: lister('pending', tasks, new PageOrder(tasks.createdAt, tasks.id), isMyPendingTask),
-    handled: lister('handled', tasks, new PageOrder(tasks.actedAt, tasks.id), isMyHandledTask),
-    cc: lister(
-        'cc',
-        notifications,
-        new PageOrder(notifications.sentAt, notifications.id),
-        isMyCopy,
-    ),
+const TASK_ROWS = {
+    row: jsonObject<InboxRow>({ ...requestColumns, ...taskColumns }),
+    from: withRequest(tasks),
 };
 
-export function listInbox(context: Context, query: InboxQuery): Promise<Page<InboxRow>> {
-    return LISTERS[query.tab](context, query);
+const TABS: Record<InboxTab, PageReader<InboxRow>> = {
+    pending: pagedList({
+        ...TASK_ROWS,
+        name: 'inbox_pending',
+        where: [isMyPendingTask],
+        order: { time: tasks.createdAt, id: tasks.id, first: 'newest' },
+    }),
+    handled: pagedList({
+        ...TASK_ROWS,
+        name: 'inbox_handled',
+        where: [isMyHandledTask],
+        order: { time: tasks.actedAt, id: tasks.id, first: 'newest' },
+    }),
+    cc: pagedList({
+        name: 'inbox_cc',
+        row: jsonObject<Omit<InboxRow, keyof typeof taskColumns>>(requestColumns),
+        from: withRequest(notifications),
+        where: [isMyCopy],
+        order: { time: notifications.sentAt, id: notifications.id, first: 'newest' },
+    }),
+};
+
+export function listInbox({ db, caller }: Context, query: InboxQuery): Promise<Page<InboxRow>> {
+    return TABS[query.tab](db, query, { memberId: caller.id });
 }

@@ -1,16 +1,13 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../../context';
+import { prepared } from '../../db/database';
 import { notifications, sessions } from '../../db/schema';
 import type { JobPayloads } from '../../jobs/queue';
+import { isLiveSession } from '../auth/sessions';
 import { loadNotifications } from './notifications.service';
 
-/** Sends one notification to one device, if that device is still signed in. */
-export async function deliverPush(
-    { db, push, now }: Services,
-    { notificationId, tokenHash }: JobPayloads['push'],
-    isRetry: boolean,
-): Promise<void> {
-    const [target] = await db
+const targetOfPush = prepared((db) =>
+    db
         .select({
             token: sessions.pushToken,
             platform: sessions.pushPlatform,
@@ -18,8 +15,18 @@ export async function deliverPush(
             requestId: notifications.requestId,
         })
         .from(sessions)
-        .innerJoin(notifications, eq(notifications.id, notificationId))
-        .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now())));
+        .innerJoin(notifications, eq(notifications.id, sql.placeholder('notificationId')))
+        .where(isLiveSession)
+        .prepare('target_of_push'),
+);
+
+/** Sends one notification to one device, if that device is still signed in. */
+export async function deliverPush(
+    { db, push, now }: Services,
+    { notificationId, tokenHash }: JobPayloads['push'],
+    isRetry: boolean,
+): Promise<void> {
+    const [target] = await targetOfPush(db).execute({ notificationId, tokenHash, now: now() });
     if (!target?.token || !target.platform) return;
 
     const { token, platform, memberId, requestId } = target;

@@ -1,23 +1,22 @@
 import type { MemberNotification } from '@nodmark/core';
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Queries } from '../../db/database';
+import { prepared, type Queries } from '../../db/database';
 import { members, notifications, requests, templateVersions } from '../../db/schema';
 import { readRequest } from '../requests/loadRequest';
 import { versionOfRequest } from '../requests/requestRows';
 import { WORDING } from './wording';
 
-const toMemberAbout = (memberId: string, requestId: string): SQL | undefined =>
+const toMemberAbout = (
+    memberId: string | Placeholder,
+    requestId: string | Placeholder,
+): SQL | undefined =>
     and(eq(notifications.memberId, memberId), eq(notifications.requestId, requestId));
 
-/** One member's notifications about one request, newest first and in their language. */
-export async function loadNotifications(
-    db: Queries,
-    memberId: string,
-    requestId: string,
-): Promise<MemberNotification[]> {
-    const { applicantName, serialNo, status } = requests;
-    const rows = await db
+const { applicantName, serialNo, status } = requests;
+
+const notificationsAbout = prepared((db) =>
+    db
         .select({
             notification: notifications,
             locale: members.locale,
@@ -27,8 +26,18 @@ export async function loadNotifications(
         .innerJoin(members, eq(members.id, notifications.memberId))
         .innerJoin(requests, eq(requests.id, notifications.requestId))
         .innerJoin(templateVersions, versionOfRequest)
-        .where(toMemberAbout(memberId, requestId))
-        .orderBy(desc(notifications.sentAt), notifications.id);
+        .where(toMemberAbout(sql.placeholder('memberId'), sql.placeholder('requestId')))
+        .orderBy(desc(notifications.sentAt), notifications.id)
+        .prepare('notifications_about'),
+);
+
+/** One member's notifications about one request, newest first and in their language. */
+export async function loadNotifications(
+    db: Queries,
+    memberId: string,
+    requestId: string,
+): Promise<MemberNotification[]> {
+    const rows = await notificationsAbout(db).execute({ memberId, requestId });
     return rows.map(({ notification, locale, subject }) => ({
         ...notification,
         ...WORDING[locale][notification.kind](subject),

@@ -98,17 +98,25 @@ export async function saveChange(
 ): Promise<Change | null> {
     const { request, notices } = change;
     const now = request.history.at(-1)?.at ?? request.createdAt;
-    const { relievedIds, ...rows } = changedRows(before, change, now, idempotency);
+    const rows = changedRows(before, change, now, idempotency);
     const seals = await sealChange(context, db, request);
-    const rowsAsJson = Object.entries({ ...rows, seals }).map(
-        ([name, list]) => [name, JSON.stringify(list)] as const,
-    );
 
     const serialNo = await (before ? saveChanged : saveNew)(db, {
-        ...request,
-        ...Object.fromEntries(rowsAsJson),
+        id: request.id,
+        orgId: request.orgId,
+        status: request.status,
+        currentStepIndex: request.currentStepIndex,
+        stepStartedAt: request.stepStartedAt,
+        finishedAt: request.finishedAt,
+        requests: JSON.stringify(rows.requests),
+        attachments: JSON.stringify(rows.attachments),
+        tasks: JSON.stringify(rows.tasks),
+        signatures: JSON.stringify(rows.signatures),
+        seals: JSON.stringify(seals),
+        history: JSON.stringify(rows.history),
+        notifications: JSON.stringify(rows.notifications),
+        relievedIds: rows.relievedIds,
         now,
-        relievedIds,
         directoryRevision,
         revision: request.history.length,
         revisionRead: before?.history.length,

@@ -3,27 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatList } from '../../i18n/format';
 import { Notice } from '../common/Notice';
-import type { Entries } from './typedValues';
+import { useFormSession } from './FormSession';
 
 const differ = (before: unknown, after: unknown): boolean =>
     JSON.stringify(before) !== JSON.stringify(after);
 
-interface Props {
-    before: Pick<Template, 'version' | 'fields'>;
-    after: Template;
-    entries: Entries;
-}
-
 /** Says what a newer version of the form changed, and shows what was in any field that it lost. */
-export function FormChanges({ before, after, entries }: Props): ReactElement | null {
+export function FormChanges({ before }: { before: Template }): ReactElement {
     const { t } = useTranslation();
-    if (before.version === after.version) return null;
+    const { template: after, typed, files } = useFormSession().draft;
 
     function withContent({ key, label }: Field): string {
-        const fileNames = entries.files
+        const fileNames = files
             .filter((file) => file.fieldKey === key)
             .map((file) => file.fileName);
-        const content = formatList([valueAt(entries.typed, key) ?? [], fileNames].flat());
+        const content = formatList([valueAt(typed, key) ?? [], fileNames].flat());
         return content ? `${label} (${content})` : label;
     }
 

@@ -5,6 +5,7 @@ import type { Messages } from '../../i18n/describe';
 import { Card } from '../common/Layout';
 import { Text } from '../common/Text';
 import { FieldInput } from './FieldInput';
+import { FieldStack } from './FieldStack';
 import { FileField } from './FileField';
 import type { FormReading } from './typedValues';
 import type { EntriesForm } from './useEntries';
@@ -26,29 +27,26 @@ export function FormFields({
     isSample,
 }: Props): ReactElement {
     const { t } = useTranslation();
+
+    function inputFor(field: Field, index: number): ReactElement {
+        const error = messages[`values.${field.key}`];
+        if (field.type === 'file')
+            return <FileField key={index} {...{ field, form, error, isSample }} />;
+        const value = valueAt(field.type === 'formula' ? reading.values : reading.shown, field.key);
+        return (
+            <FieldInput key={index} {...{ field, fields, value, error }} onChange={form.setValue} />
+        );
+    }
+
     return (
-        <Card gap={16}>
-            {fields.length === 0 && (
+        <Card>
+            {fields.length === 0 ? (
                 <Text variant="small" muted>
                     {t('form.noFields')}
                 </Text>
+            ) : (
+                <FieldStack gap={16}>{fields.map(inputFor)}</FieldStack>
             )}
-            {fields.map((field, index) => {
-                const error = messages[`values.${field.key}`];
-                if (field.type === 'file')
-                    return <FileField key={index} {...{ field, form, error, isSample }} />;
-                const value = valueAt(
-                    field.type === 'formula' ? reading.values : reading.shown,
-                    field.key,
-                );
-                return (
-                    <FieldInput
-                        key={index}
-                        {...{ field, fields, value, error }}
-                        onChange={form.setValue}
-                    />
-                );
-            })}
         </Card>
     );
 }

@@ -8,7 +8,7 @@ import { releaseFiles, saveDraft, type Draft } from '../../stores/drafts.store';
 import type { Entries } from './typedValues';
 import { useEntries, type EntriesForm } from './useEntries';
 
-interface DraftInHand {
+export interface DraftInHand {
     draft: Draft;
     form: EntriesForm;
     saveThen: (next: () => void) => void;

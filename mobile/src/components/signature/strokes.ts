@@ -31,7 +31,7 @@ export interface Placement {
 export const UNMOVED: Placement = { scale: 1, x: 0, y: 0 };
 
 const PEN = { slow: 4.4, fast: 2, start: 3.4, fastSpeed: 1.6, easing: 0.25 };
-const RUN_LENGTH = 40;
+const RUN_LENGTH = 24;
 const MARGIN = 8;
 
 export const startStroke = (x: number, y: number): Stroke => [[[x, y, PEN.start]]];

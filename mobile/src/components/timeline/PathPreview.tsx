@@ -1,5 +1,5 @@
 import type { Circumstances, Field, PathStep } from '@nodmark/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
@@ -68,7 +68,7 @@ interface Props {
     applicantId: string;
 }
 
-export function PathPreview({ path, fields, applicantId }: Props): ReactElement {
+function Path({ path, fields, applicantId }: Props): ReactElement {
     const { t } = useTranslation();
     const directory = usePeople().data?.directory;
     const given = directory && { directory, applicantId, earlierApproverIds: [] };
@@ -86,6 +86,15 @@ export function PathPreview({ path, fields, applicantId }: Props): ReactElement 
         </Card>
     );
 }
+
+/** A form builds its path anew at each keystroke, and it seldom comes out different. */
+export const PathPreview = memo(
+    Path,
+    (before, now) =>
+        before.fields === now.fields &&
+        before.applicantId === now.applicantId &&
+        JSON.stringify(before.path) === JSON.stringify(now.path),
+);
 
 const styles = StyleSheet.create({
     face: { marginRight: -6, borderWidth: 2, borderRadius: 16, borderColor: colors.card },
