@@ -26,7 +26,8 @@ export const localFiles: LocalFiles = {
         const folder = new Directory(Paths.cache, 'shared');
         if (folder.exists) folder.delete();
         folder.create();
-        const file = new File(folder, fileName);
+        // Given apart, a name keeps its [ ] and |, which Android refuses in a URI.
+        const file = new File(`${folder.uri}/${encodeURIComponent(fileName)}`);
         file.create();
         file.write(new Uint8Array(bytes));
         await shareAsync(file.uri, { mimeType });
