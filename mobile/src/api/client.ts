@@ -1,4 +1,4 @@
-import { failureSchema, type Failure } from '@nodmark/core';
+import { failureOf, failureSchema, Refusal, type Failure } from '@nodmark/core';
 import axios, { type AxiosRequestConfig } from 'axios';
 import Constants from 'expo-constants';
 import type { z } from 'zod';
@@ -39,6 +39,9 @@ export function serverUrl(): string {
         : appWindow.origin;
 }
 
+// A build with no address would otherwise look sound, and say for ever that it is offline.
+if (!serverUrl()) throw new Error("Set API_URL to the server's address when building for a phone");
+
 /** What a refusal shows to be out of date on the screen. */
 const OUTDATED_BY: Partial<Record<string, Topic>> = {
     already_handled: 'all',
@@ -57,6 +60,8 @@ function failureIn(body: unknown): Failure['error'] | undefined {
         return undefined;
     }
 }
+
+let answeredAt = 0;
 
 /** Every call goes through here, for its token, its time-out and the handling of refusals. */
 export async function send(config: AxiosRequestConfig): Promise<unknown> {
@@ -92,11 +97,16 @@ export async function send(config: AxiosRequestConfig): Promise<unknown> {
     const isAnswered = response !== null && failure !== undefined;
     setOnline(isAnswered);
     if (!isAnswered) throw ApiError.local('offline');
+    answeredAt = Date.now();
+
+    // Whoever is signed in now must not be shown this answer, nor have the next call made as them.
+    if (token && token !== useSession.getState().session?.token) {
+        const { status, body } = failureOf(new Refusal('signed_out'));
+        throw new ApiError(status, body.error);
+    }
     if (!failure) return response.data;
 
-    if (failure.code === 'signed_out' && token === useSession.getState().session?.token) {
-        await endSession();
-    }
+    if (failure.code === 'signed_out') await endSession();
     const outdated = OUTDATED_BY[failure.code];
     if (outdated) invalidate(outdated);
     throw new ApiError(response.status, failure);
@@ -117,7 +127,11 @@ export async function change<T>(
     return result;
 }
 
-/** `send` notes whether the server answered, which is all that this is for. */
+/** Finds out whether the server is in reach, for the offline banner. */
 export function checkConnection(): void {
-    send({ baseURL: serverUrl(), url: '/health' }).catch(() => undefined);
+    const askedAt = Date.now();
+    send({ baseURL: serverUrl(), url: '/health' }).catch(() => {
+        // Another call that times out may just be slow. This one means a network that leads nowhere.
+        if (answeredAt < askedAt) setOnline(false);
+    });
 }

@@ -23,7 +23,8 @@ export function keepLiveConnection(token: string, handlers: Handlers): () => voi
 
     function hangUp(): void {
         clearTimeout(timer);
-        socket.onclose = socket.onmessage = null;
+        // Android cannot close a socket that is still connecting, so it must not go on to sign in.
+        socket.onopen = socket.onclose = socket.onmessage = null;
         socket.close();
     }
 

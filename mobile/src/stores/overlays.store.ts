@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useSession } from './session.store';
 
 export interface Answer {
     label: string;
@@ -23,3 +24,8 @@ export const useOverlays = create<OverlayState>(() => ({ toast: null, question: 
 export const showToast = (message: string): void => useOverlays.setState({ toast: { message } });
 export const ask = (question: Question): void => useOverlays.setState({ question });
 export const closeQuestion = (): void => useOverlays.setState({ question: null });
+
+// A question is about a screen that closes with the session.
+useSession.subscribe(({ session }, before) => {
+    if (session?.token !== before.session?.token) closeQuestion();
+});
