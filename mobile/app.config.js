@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { withGradleProperties, AndroidConfig } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const NAVY = '#1E3A8A';
@@ -6,6 +7,17 @@ const appId = process.env.APP_ID ?? 'app.nodmark';
 
 // Relative to where Expo runs, because dev/app shares this file.
 const asset = (name) => path.relative(process.cwd(), path.join(__dirname, 'assets', name));
+
+// The offline copies alone can fill Android's default of 6 MB, and then no draft would save.
+const withRoomForDrafts = (config) =>
+    withGradleProperties(config, (gradle) => {
+        AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+            gradle.modResults,
+            'AsyncStorage_db_size_in_MB',
+            '100',
+        );
+        return gradle;
+    });
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -24,6 +36,12 @@ module.exports = {
         googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
         // Cached requests and a kept signature stay off cloud backups.
         allowBackup: false,
+        // Expo asks for these by default. The system's picker and share sheet need none of them.
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+        ],
     },
     web: { output: 'single', favicon: asset('favicon.png'), themeColor: NAVY },
     locales: {
@@ -32,6 +50,7 @@ module.exports = {
         },
     },
     plugins: [
+        withRoomForDrafts,
         'expo-router',
         'expo-font',
         '@react-native-community/datetimepicker',
