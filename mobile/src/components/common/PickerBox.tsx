@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { layout } from './Layout';
@@ -20,7 +21,11 @@ export function PickerBox({ label, error, chosen, icon, onPress }: Props): React
         <Touchable
             label={label}
             aria-valuetext={chosen}
-            onPress={onPress}
+            onPress={() => {
+                // The picker unfolds where the last input's keyboard still is.
+                Keyboard.dismiss();
+                onPress();
+            }}
             style={[boxStyles.box, layout.row, error ? boxStyles.invalid : null]}
         >
             <Text muted={!chosen} style={layout.fill}>

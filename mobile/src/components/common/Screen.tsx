@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
     KeyboardAvoidingView,
     Platform,
-    ScrollView,
     StyleSheet,
     View,
+    type ScrollView,
     type ViewStyle,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ import { appWindow } from '../../services/appWindow';
 import { IconButton } from './Button';
 import { Column, layout, Row } from './Layout';
 import { OfflineBanner } from './Notice';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 export function usePageTitle(title: string): void {
@@ -117,11 +118,11 @@ export function Screen({
                 {holdsList ? (
                     children
                 ) : (
-                    <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+                    <Scroller ref={scrollRef} tabIndex={0}>
                         <Column gap={20} style={[width, styles.content]}>
                             {children}
                         </Column>
-                    </ScrollView>
+                    </Scroller>
                 )}
             </SafeAreaView>
             {footer ? (

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../../constants/theme';
 import { useWide } from '../../hooks/useWide';
 import { IconButton } from './Button';
 import { Column, layout, Row } from './Layout';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 interface LayerProps {
@@ -15,8 +17,16 @@ interface LayerProps {
     children: ReactNode;
 }
 
-/** Covers the whole app while it is mounted. Escape and Android's Back close it. */
-export function Layer({ title, onClose, children }: LayerProps): ReactElement {
+/** Covers the whole app while its screen is in front. Escape and Android's Back close it. */
+export function Layer({ title, onClose, children }: LayerProps): ReactElement | null {
+    const isFocused = useIsFocused();
+    // KeyboardAvoidingView makes no room for a keyboard that was open before it.
+    useLayoutEffect(() => {
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+    }, []);
+
+    // A tapped push opens a screen on top. iOS would leave the modal over it, and Android lose it.
+    if (!isFocused) return null;
     return (
         <Modal
             transparent
@@ -62,11 +72,11 @@ export function Sheet({ title, onClose, footer, roomy, children }: Props): React
                         </Text>
                         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
                     </Row>
-                    <ScrollView keyboardShouldPersistTaps="handled">
+                    <Scroller>
                         <Column gap={16} style={styles.body}>
                             {children}
                         </Column>
-                    </ScrollView>
+                    </Scroller>
                     {footer ? (
                         <Column gap={10} style={styles.foot}>
                             {footer}
