@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { AccessibilityInfo } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { captureRef } from 'react-native-view-shot';
 import { createPhoneOffice, press, sees, settle, type } from './phone';
@@ -35,6 +36,9 @@ function draw(points) {
 it('refuses an empty pad and a single tap without uploading', async () => {
     await press('Confirm');
     await sees(/The signature is empty/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/The signature is empty/),
+    );
     draw([[50, 50]]);
     await press('Confirm');
     await sees(/A dot counts as empty/);
@@ -62,6 +66,17 @@ it('G4: keeps the ink when the capture throws', async () => {
     await press('Confirm');
     await sees(/could not be turned into an image/);
     await press('Retry');
+    await sees('Drawn signature');
+});
+
+it('gives way to a tapped push, and comes back with its ink', async () => {
+    draw(TICK);
+    const other = await act(async () => office.submit());
+    act(() => office.services.push.tap({ requestId: other.id }));
+    await sees(other.serialNo);
+    expect(screen.queryByTestId('signature-sheet', { includeHiddenElements: true })).toBeNull();
+
+    await press('Back', 'Confirm');
     await sees('Drawn signature');
 });
 

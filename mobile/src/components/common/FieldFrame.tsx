@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { colors } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -41,6 +42,7 @@ export function FieldFrame({
     error,
     children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+    useAnnouncement(error && `${label}\n${error}`);
     return (
         <Column gap={6}>
             <Text variant="label">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isRefusal } from '../../api/client';
 import { radii, tones, type Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeError } from '../../i18n/describe';
 import { useOnline } from '../../stores/connection.store';
 import { Button } from './Button';
@@ -34,10 +35,10 @@ export function Notice({
     children,
 }: Props): ReactElement {
     const { color, tint } = tones[tone];
+    useAnnouncement(message ? `${title}\n${message}` : title);
     return (
         <Column
             role={tone === 'bad' ? 'alert' : 'status'}
-            aria-live="polite"
             gap={8}
             style={[styles.notice, { backgroundColor: tint }]}
         >

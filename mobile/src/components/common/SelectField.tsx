@@ -25,7 +25,8 @@ export function SelectField<T extends string>({
 
     const picker = (
         <Picker
-            aria-label={frame.label}
+            // The phones' pickers drop aria props.
+            accessibilityLabel={frame.label}
             selectedValue={value}
             onValueChange={(picked) => onChange(picked)}
             style={Platform.OS === 'web' && [box, styles.select]}

@@ -35,6 +35,8 @@ export function NavLink({ to: { name, href, icon }, place }: Props): ReactElemen
                 count ? t('nav.inboxWaiting', { waiting: formatCount(count) }) : t(`nav.${name}`)
             }
             aria-current={isCurrent && 'page'}
+            // Phones have no aria-current.
+            accessibilityState={{ selected: isCurrent }}
             onPress={() => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href))}
             style={
                 inRail

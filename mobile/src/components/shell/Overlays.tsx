@@ -1,7 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radii, shadows } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOnline } from '../../stores/connection.store';
 import { useOverlays } from '../../stores/overlays.store';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -11,7 +14,10 @@ import { QuestionDialog } from './QuestionDialog';
 const TOAST_MS = 3000;
 
 export function Overlays(): ReactElement {
+    const { t } = useTranslation();
     const { toast, question } = useOverlays();
+    // Here, because each screen in the stack has a banner of its own.
+    useAnnouncement(useOnline() ? undefined : t('common.offline'));
 
     useEffect(() => {
         if (!toast) return undefined;
