@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { Alert, Platform } from 'react-native';
 import { createMemoryPush } from '../memory/memoryServices';
@@ -34,12 +35,13 @@ it("fills a form with the phone's pickers, submits it, and withdraws it", async 
     ]);
     await office.open(office.ann);
     await press('New Request', 'Leave', 'From');
-    fireEvent(
-        screen.UNSAFE_getByType('DateTimePicker'),
-        'valueChange',
-        {},
-        new Date(2027, 2, 1, 23, 30),
-    );
+    const calendar = () =>
+        Platform.OS === 'ios'
+            ? screen.UNSAFE_getByType('DateTimePicker').props
+            : DateTimePickerAndroid.open.mock.lastCall[0];
+    // On iOS, turning the year wheel is a change of its own.
+    act(() => calendar().onValueChange({}, new Date(2027, 2, 20)));
+    act(() => calendar().onValueChange({}, new Date(2027, 2, 1, 23, 30)));
     if (Platform.OS === 'ios') await press('Kind');
     fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'Sick');
     await type('Days', '1,5');
@@ -84,6 +86,7 @@ it('keeps the Inbox working when notifications are denied, and hints at it on Me
     await sees(request.serialNo);
     await press('Me');
     await sees('Open settings');
+    expect(screen.getByRole('button', { name: 'Me' })).toBeSelected();
     expect(office.server.members[1].device).toBeUndefined();
 });
 

@@ -14,7 +14,11 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@shopify/flash-list', () => ({
     FlashList: jest.requireActual('react-native').FlatList,
 }));

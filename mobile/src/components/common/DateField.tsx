@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -20,19 +20,27 @@ function localDayOf(date: Date): string {
 
 export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactElement {
     const { t } = useTranslation();
-    const [openAt, setOpenAt] = useState<Date | null>(null);
+    const [isUnfolded, setUnfolded] = useState(false);
+    const noon = new Date(`${value}T12:00:00`);
+    const calendar = {
+        mode: 'date',
+        value: Number.isNaN(noon.getTime()) ? new Date() : noon,
+        onValueChange: (_event: unknown, date: Date) => onChange(localDayOf(date)),
+    } as const;
 
-    function toggle(): void {
-        const noon = new Date(`${value}T12:00:00`);
-        const start = Number.isNaN(noon.getTime()) ? new Date() : noon;
-        // iOS's calendar reports no tap on the day that it opens at.
-        if (Platform.OS === 'ios' && !openAt) onChange(localDayOf(start));
-        setOpenAt(openAt ? null : start);
+    // Not the component, which would put the dialog back to `value` on every render.
+    const openDialog = (): void => DateTimePickerAndroid.open(calendar);
+
+    // iOS's calendar stays until it is folded, because turning its year wheel is a change too.
+    function toggleCalendar(): void {
+        // It reports no tap on the day that it opens at.
+        if (!isUnfolded) onChange(localDayOf(calendar.value));
+        setUnfolded(!isUnfolded);
     }
 
-    function choose(day: string): void {
-        setOpenAt(null);
-        onChange(day);
+    function clear(): void {
+        setUnfolded(false);
+        onChange('');
     }
 
     return (
@@ -43,26 +51,18 @@ export function DateField({ value, onChange, ...frame }: DateFieldProps): ReactE
                         {...frame}
                         chosen={value ? formatDay(value) : undefined}
                         icon="calendar-outline"
-                        onPress={toggle}
+                        onPress={Platform.OS === 'ios' ? toggleCalendar : openDialog}
                     />
                 </Column>
                 {value !== '' && (
                     <IconButton
                         icon="close"
                         label={t('common.remove', { name: frame.label })}
-                        onPress={() => choose('')}
+                        onPress={clear}
                     />
                 )}
             </Row>
-            {openAt && (
-                <DateTimePicker
-                    mode="date"
-                    display={Platform.OS === 'ios' ? 'inline' : 'default'}
-                    value={openAt}
-                    onValueChange={(_event, date) => choose(localDayOf(date))}
-                    onDismiss={() => setOpenAt(null)}
-                />
-            )}
+            {isUnfolded && <DateTimePicker {...calendar} display="inline" />}
         </FieldFrame>
     );
 }
