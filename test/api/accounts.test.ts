@@ -4,6 +4,7 @@ import { anyOf, createOffice, newAccount, newEmail, PASSWORD, signUp } from '../
 import { runAdmin } from '../support/server';
 import { shared } from '../support/shared';
 import { times } from '../support/waiting';
+import { whileBlockedBy } from './blocking';
 import { expectRefusal, verdict } from './refusals';
 
 const { url, urls, sql, settings } = shared();
@@ -163,6 +164,18 @@ describe('sessions', () => {
         await expectRefusal(other.send('GET', '/me'), '401 signed_out');
     });
 
+    it.each(["password_hash = 'another'", 'active = false'])(
+        'starts none for a sign-in that is overtaken by %s',
+        async (change) => {
+            const [ada] = await createOffice(url);
+            const overtaking = `update members set ${change} where id = '${ada.id}'`;
+            await expectRefusal(
+                whileBlockedBy(settings, overtaking, () => signIn(ada.member.email, PASSWORD)),
+                '401 wrong_credentials',
+            );
+        },
+    );
+
     it("resets a password once with the operator's code when there is no mail", async () => {
         const [ada] = await createOffice(url);
         const { email } = ada.member;
@@ -265,6 +278,18 @@ describe('members', () => {
             ben.via(urls[1]).send('PATCH', `/members/${ada.id}`, { role: 'member' }),
         ]);
         expect(demotions.map(verdict).sort()).toEqual(['200', '403 not_allowed']);
+    });
+
+    it('hands over the tasks of an admin who deactivates themselves', async () => {
+        const [ada, ben] = await createOffice(url, 'Ben');
+        await ada.patch(`/members/${ben.id}`, { role: 'admin' });
+        const request = await ben.submit(await ada.publish({ steps: [anyOf([ada])] }));
+
+        await ada.patch(`/members/${ada.id}`, { active: false });
+        expect(ben.taskIn(await ben.read(request))).toMatchObject({
+            state: 'pending',
+            origin: 'fallback',
+        });
     });
 
     it('refuses a loop of managers, and a manager from elsewhere', async () => {

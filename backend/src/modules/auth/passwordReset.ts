@@ -71,7 +71,7 @@ export async function resetPassword(services: Services, reset: ResetPassword): P
             .returning();
         if (!account || !used) throw new Refusal('reset_code_invalid', { field: 'code' });
         await replacePassword(tx, account.id, passwordHash);
-        return account;
+        return { ...account, passwordHash };
     });
     live.recheckSessions(member);
     return startSession(services, member);

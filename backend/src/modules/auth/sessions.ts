@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, type Device, type Session } from '@nodmark/core';
+import { DAY_MS, Refusal, type Device, type Session } from '@nodmark/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context, Services } from '../../context';
 import { inTransaction, prepared } from '../../db/database';
@@ -67,7 +67,20 @@ export async function findCaller(
 export async function startSession({ db, now }: Services, member: MemberRow): Promise<Session> {
     const token = randomBytes(32).toString('base64url');
     const expiresAt = addMs(now(), SESSION_MS);
-    await db.insert(sessions).values({ tokenHash: sha256(token), memberId: member.id, expiresAt });
+    await inTransaction(db, async (tx) => {
+        // A reset or deactivation during the slow password check must not miss this session.
+        const [current] = await tx
+            .select()
+            .from(members)
+            .where(eq(members.id, member.id))
+            .for('share');
+        if (!current?.active || current.passwordHash !== member.passwordHash) {
+            throw new Refusal('wrong_credentials');
+        }
+        await tx
+            .insert(sessions)
+            .values({ tokenHash: sha256(token), memberId: member.id, expiresAt });
+    });
     return { token, member: memberView(member, member) };
 }
 

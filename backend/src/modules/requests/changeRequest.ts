@@ -1,5 +1,4 @@
 import {
-    activeAmong,
     personOf,
     readerIdsOf,
     Refusal,
@@ -36,12 +35,12 @@ async function basisAt(
     directoryRevision: number,
 ): Promise<Basis> {
     const directory = await directoryAt(db, caller.orgId, directoryRevision);
+    if (!directory.members.get(caller.id)?.active) throw new Refusal('signed_out');
     return { db, directory, directoryRevision };
 }
 
 function momentOn({ caller, now }: Context, { directory }: Basis): Moment {
-    const [actor] = activeAmong([caller.id], directory);
-    if (!actor) throw new Refusal('signed_out');
+    const actor = directory.members.get(caller.id) ?? caller;
     return { actor: personOf(actor), now: now(), directory, newId };
 }
 
