@@ -1,10 +1,10 @@
 import { mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import pg from 'pg';
 import { administer } from '../support/database';
 import { listen } from '../support/live';
-import { anyOf, createOffice } from '../support/office';
+import { anyOf, createOffice, newEmail } from '../support/office';
 import { startServer } from '../support/server';
 import { eventually } from '../support/waiting';
+import { whileBlockedBy } from './blocking';
 import { withOwnServers } from './ownServers';
 import { expectRefusal } from './refusals';
 
@@ -14,6 +14,15 @@ const inDataDir = (name) => `${own.storage.settings.DATA_DIR}/${name}`;
 async function oneRequest({ url }, step = {}) {
     const [ada] = await createOffice(url);
     return { ada, request: await ada.submit(await ada.publish({ steps: [anyOf([ada], step)] })) };
+}
+
+async function cutDatabaseOff() {
+    const { name } = own.storage;
+    await administer(`alter database ${name} allow_connections false`);
+    await administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+    );
+    return () => administer(`alter database ${name} allow_connections true`);
 }
 
 it('starts two servers together on an empty database, with one key between them', async () => {
@@ -36,19 +45,20 @@ it('says at start what is missing or not set up', async () => {
 it('finishes the call in hand on SIGTERM', async () => {
     const server = await own.start();
     const { ada, request } = await oneRequest(server);
-    const blocker = new pg.Client(own.storage.settings.DATABASE_URL);
-    await blocker.connect();
-    await blocker.query('begin; select from requests for update');
+    let exitCode;
+    const approved = await whileBlockedBy(
+        own.storage.settings,
+        'select from requests for update',
+        () => ada.approve(request),
+        () => {
+            exitCode = server.stop();
+            return eventually(() =>
+                expect(server.output()).toContain('Finishing the calls in hand'),
+            );
+        },
+    );
 
-    const approval = ada.approve(request);
-    const blocked =
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-    await eventually(async () => expect(await own.storage.sql(blocked)).toHaveLength(1));
-    const exitCode = server.stop();
-    await eventually(() => expect(server.output()).toContain('Finishing the calls in hand'));
-    await blocker.end();
-
-    expect((await approval).status).toBe('approved');
+    expect(approved.status).toBe('approved');
     expect(await exitCode).toBe(0);
 });
 
@@ -57,17 +67,13 @@ it('answers 503 while its database is cut off, then recovers, live updates and p
     const { ada, request } = await oneRequest(server);
     await ada.put('/auth/device', { token: 'phone', platform: 'ios' });
     const before = await listen(ada);
-    const { name } = own.storage;
 
-    await administer(`alter database ${name} allow_connections false`);
-    await administer(
-        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
-    );
+    const reconnect = await cutDatabaseOff();
     expect(await before.closed).toBe(1013);
     await expectRefusal(ada.tryTo('approve', request), '503 database_unavailable');
     expect((await fetch(`${server.url}/health`)).status).toBe(503);
 
-    await administer(`alter database ${name} allow_connections true`);
+    await reconnect();
     const after = await eventually(async () => {
         const live = await listen(ada);
         expect(live.events[0]).toEqual({ type: 'ready' });
@@ -79,6 +85,22 @@ it('answers 503 while its database is cut off, then recovers, live updates and p
     );
     await eventually(() => expect(own.relay.delivered).toHaveLength(1));
     after.close();
+});
+
+it('outlives a database that goes away in the middle of a job', async () => {
+    const server = await own.start();
+    const [ada] = await createOffice(server.url);
+    own.mail.behaviour = 'hang';
+    await ada.post('/members', { email: newEmail() });
+    await eventually(() => expect(own.mail.attempts).toBe(1));
+
+    const reconnect = await cutDatabaseOff();
+    await eventually(() => expect(server.output()).toContain('Failed task'));
+    await expectRefusal(ada.send('GET', '/me'), '503 database_unavailable');
+    await reconnect();
+
+    await ada.get('/me');
+    expect(await server.stop()).toBe(0);
 });
 
 it.each(['incoming', 'uploads'])(
@@ -99,10 +121,11 @@ it.each(['incoming', 'uploads'])(
     },
 );
 
-it('reports a lost key as that, and verifies again once the key is put back', async () => {
+it('reports a lost or damaged key as that, and verifies again once the key is put back', async () => {
     const { ada, request } = await oneRequest(await own.start(), { needsSignature: true });
     await ada.sign(request);
     renameSync(inDataDir('keys/current.pem'), inDataDir('mislaid'));
+    writeFileSync(inDataDir('keys/earlier.pem'), 'half a key');
     const later = ada.via((await own.start()).url);
     const verification = () => later.get(`/requests/${request.id}/verification`);
     expect(await verification()).toMatchObject({

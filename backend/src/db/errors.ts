@@ -18,8 +18,10 @@ export function refuseOn(constraint: string, refusal: () => Refusal): (error: un
     };
 }
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), a closed database, sockets.
-const UNAVAILABLE_CODE = /^(08|53|57|55000|E(CONN|PIPE|TIMEDOUT|HOSTUN|NETUN|NOTFOUND|AI_))/;
+// SQLSTATE classes 08 (connection), 28 (login), 3D (no such database), 53 (resources) and
+// 57 (shutdown); a database that is read-only or closed; sockets.
+const UNAVAILABLE_CODE =
+    /^(08|28|3D|53|57|25006|55000|E(CONN|PIPE|TIMEDOUT|HOSTUN|NETUN|NOTFOUND|AI_))/;
 // The driver's own connection errors have no code.
 const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
 

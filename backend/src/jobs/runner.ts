@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { run, type Task } from 'graphile-worker';
 import type { Services } from '../context';
+import { isDatabaseUnavailable } from '../db/errors';
 import { mailResetCode } from '../modules/auth/passwordReset';
 import { removeExpiredSessions } from '../modules/auth/sessions';
 import { mailInvitation } from '../modules/members/invitations';
@@ -32,6 +33,15 @@ async function rescueAbandonedJobs({ db }: Services): Promise<void> {
         ))`);
 }
 
+/**
+ * The queue records a job's end without awaiting the query, so an outage at that moment would end
+ * the process. The job stays locked instead, and is rescued.
+ */
+function outliveOutage(error: unknown): void {
+    if (!isDatabaseUnavailable(error)) throw error;
+    logFailure('Could not record the end of a job')(error);
+}
+
 export async function startJobs(services: Services): Promise<{ stop(): Promise<void> }> {
     const asTask =
         (job: Job<never>): Task =>
@@ -42,6 +52,7 @@ export async function startJobs(services: Services): Promise<{ stop(): Promise<v
             });
 
     await rescueAbandonedJobs(services);
+    process.on('unhandledRejection', outliveOutage);
     const runner = await run({
         pgPool: services.db.$client,
         logger: jobLogger,

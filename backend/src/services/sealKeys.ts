@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { readOrCreate } from '../utils/durableFiles';
+import { logFailure } from '../utils/logger';
 import { sha256 } from '../utils/secrets';
 
 export interface SealKey {
@@ -26,15 +27,25 @@ async function newPrivateKey(): Promise<string> {
     return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 
+async function readPublicKeys(directory: string): Promise<Map<string, KeyObject>> {
+    const keys = new Map<string, KeyObject>();
+    for (const name of (await readdir(directory)).filter((file) => file.endsWith('.pem'))) {
+        const pem = await readFile(path.join(directory, name));
+        try {
+            const key = createPublicKey(pem);
+            keys.set(fingerprintOf(key), key);
+        } catch (error) {
+            // It counts as missing, and the seals of every other key can still be checked.
+            logFailure(`The seal key ${name} is damaged`)(error);
+        }
+    }
+    return keys;
+}
+
 export async function openSealKeys(dataDir: string): Promise<SealKeys> {
     const directory = path.join(dataDir, 'keys');
     await mkdir(directory, { recursive: true, mode: 0o700 });
     const pem = await readOrCreate(path.join(directory, 'current.pem'), newPrivateKey);
-
-    async function readPublicKey(name: string): Promise<[string, KeyObject]> {
-        const key = createPublicKey(await readFile(path.join(directory, name)));
-        return [fingerprintOf(key), key];
-    }
 
     return {
         directory,
@@ -42,9 +53,6 @@ export async function openSealKeys(dataDir: string): Promise<SealKeys> {
             privateKey: createPrivateKey(pem),
             fingerprint: fingerprintOf(createPublicKey(pem)),
         },
-        async readPublicKeys() {
-            const names = (await readdir(directory)).filter((name) => name.endsWith('.pem'));
-            return new Map(await Promise.all(names.map(readPublicKey)));
-        },
+        readPublicKeys: () => readPublicKeys(directory),
     };
 }
