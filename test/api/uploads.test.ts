@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { anyOf, createOffice, FILES } from '../support/office';
 import { shared } from '../support/shared';
 import { eventually } from '../support/waiting';
+import { whileBlockedBy } from './blocking';
 import { expectRefusal, verdict } from './refusals';
 
 const { url, sql, settings } = shared();
@@ -95,4 +96,20 @@ it('clears an upload that no request took within seven days', async () => {
         ]);
     });
     await expectRefusal(pat.send('GET', `/uploads/${unused}`), '404 not_found');
+});
+
+it('asks again for a file or a signature that is cleared just as it is used', async () => {
+    const whileClearing = (id, call) =>
+        whileBlockedBy(settings, `delete from uploads where id = '${id}'`, call);
+
+    const fileId = await pat.upload('a');
+    const submission = whileClearing(fileId, () => pat.trySubmit(form, { files: [fileId] }));
+    const { problems } = await expectRefusal(submission, '422 invalid_input');
+    expect(problems).toMatchObject([{ code: 'unknown_file' }]);
+
+    const [request, signatureId] = [await pat.submit(form), await ann.uploadSignature()];
+    const approval = whileClearing(signatureId, () =>
+        ann.tryTo('approve', request, { signatureId }),
+    );
+    await expectRefusal(approval, '422 signature_missing');
 });

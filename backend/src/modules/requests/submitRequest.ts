@@ -8,11 +8,17 @@ import {
     type Submission,
 } from '@nodmark/core';
 import type { Context } from '../../context';
+import { refuseOn } from '../../db/errors';
 import { loadNewestVersion } from '../templates/templates.queries';
 import { findOwnAttachments } from '../uploads/uploads.service';
 import { announceChange, createRequest } from './changeRequest';
 import { onlyOnce } from './idempotency';
 import { readRequest } from './loadRequest';
+
+const refuseClearedFile = refuseOn(
+    'attachments_upload_id_uploads_id_fk',
+    () => new Refusal('invalid_input', { problems: [{ path: 'values', code: 'unknown_file' }] }),
+);
 
 export function submitRequest(
     context: Context,
@@ -38,7 +44,7 @@ export function submitRequest(
             context,
             (moment) => submit(template, submission, uploads, moment),
             idempotency,
-        );
+        ).catch(refuseClearedFile);
         // The earlier request now links to this one.
         if (earlier) announceChange(context, { request: earlier, notices: [] });
         return request;

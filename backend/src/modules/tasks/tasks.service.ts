@@ -28,6 +28,10 @@ const refuseUsedSignature = refuseOn(
     'signatures_use_upload_once',
     () => new Refusal('signature_used', { field: 'signatureId' }),
 );
+const refuseClearedSignature = refuseOn(
+    'signatures_upload_id_uploads_id_fk',
+    () => new Refusal('signature_missing', { field: 'signatureId' }),
+);
 
 export function approveTask(
     context: Context,
@@ -45,7 +49,9 @@ export function approveTask(
         // Someone who is too late should hear that, and not about their signature.
         requireOpenTask(request, taskId, caller.id);
         const command = approve(taskId, comment, await checkSigning(context, approval));
-        return changeRequest(context, request, command, idempotency).catch(refuseUsedSignature);
+        return changeRequest(context, request, command, idempotency)
+            .catch(refuseUsedSignature)
+            .catch(refuseClearedSignature);
     });
 }
 
