@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { drawing, scribble } from '../support/images';
 import { createLongRecord, LONG_TEXT, SIGNERS } from '../support/longRecord';
 import { anyOf, createOffice } from '../support/office';
 import { shared } from '../support/shared';
@@ -29,6 +30,20 @@ it('G12: sets every name, value and hash legibly', async () => {
     ]) {
         expect(text).toContain(squeezed(expected));
     }
+});
+
+it('embeds a two-bit, interlaced, transparent signature as plain colour', async () => {
+    const [ada] = await createOffice(url);
+    const request = await ada.submit(
+        await ada.publish({ steps: [anyOf([ada], { needsSignature: true })] }),
+    );
+    const image = drawing(scribble()).png({ palette: true, colours: 4, progressive: true });
+    await ada.approve(request, { signatureId: await ada.uploadSignature(await image.toBuffer()) });
+
+    const { body: pdf } = await ada.download(`/requests/${request.id}/record.pdf`);
+    expect(pdf.toString('latin1').match(/\/Subtype \/Image[^>]*/g)).toEqual([
+        expect.stringMatching(/BitsPerComponent 8[^]*Width 480[^]*DeviceRGB/),
+    ]);
 });
 
 it('has no record until the request has finished', async () => {

@@ -112,9 +112,9 @@ function drawForm(sheet: Sheet): void {
 }
 
 function drawSignature(sheet: Sheet, signature: Signature, step: RequestStep): void {
-    const { page, words, imageFiles } = sheet;
+    const { page, words, images } = sheet;
     page.keepTogether(SIGNATURE.height + 40);
-    page.pdf.image(imageFiles[signature.uploadId] ?? '', RIGHT.x, page.y + 4, {
+    page.pdf.image(Buffer.from(images.get(signature.uploadId) ?? []), RIGHT.x, page.y + 4, {
         fit: [SIGNATURE.width, SIGNATURE.height],
         valign: 'bottom',
     });

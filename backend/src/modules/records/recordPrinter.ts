@@ -11,8 +11,8 @@ export interface PrintJob {
     locale: Locale;
     timeZone: string;
     madeAt: string;
-    /** Where each signature's image is, by upload id. */
-    imageFiles: Record<string, string>;
+    /** Each signature's PNG, by upload id. */
+    images: Map<string, Uint8Array>;
     key: SealKey;
     keysDir: string;
 }

@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { Refusal, tasksOf } from '@nodmark/core';
 import type { Context } from '../../context';
 import { describeOrganisation } from '../organisations/organisations.service';
+import { printableImage } from '../signatures/signatureImage';
 import { verifyRequest } from '../signatures/verifyRequest';
 
 export async function makeRecord(
@@ -12,7 +14,10 @@ export async function makeRecord(
     if (request.status === 'in_progress') throw new Refusal('request_not_finished');
     if (!verification.intact) throw new Refusal('verification_failed');
 
-    const imageIds = tasksOf(request).flatMap((task) => task.signature?.uploadId ?? []);
+    const images = new Map<string, Uint8Array>();
+    for (const uploadId of tasksOf(request).flatMap((task) => task.signature?.uploadId ?? [])) {
+        images.set(uploadId, await printableImage(await readFile(files.pathOf(uploadId))));
+    }
     const pdf = await printer.print({
         request,
         seals,
@@ -20,7 +25,7 @@ export async function makeRecord(
         locale: caller.locale,
         timeZone: caller.timeZone,
         madeAt: now(),
-        imageFiles: Object.fromEntries(imageIds.map((imageId) => [imageId, files.pathOf(imageId)])),
+        images,
         key: sealKeys.current,
         keysDir: sealKeys.directory,
     });

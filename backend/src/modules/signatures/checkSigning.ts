@@ -1,38 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import {
-    inkFault,
-    LIMITS,
-    Refusal,
-    type Approval,
-    type RefusalCode,
-    type Signing,
-} from '@nodmark/core';
+import { LIMITS, Refusal, type Approval, type RefusalCode, type Signing } from '@nodmark/core';
 import type { Context } from '../../context';
 import { confirmPassword } from '../auth/passwords';
 import { findUploads } from '../uploads/uploads.service';
-
-const PNG_START = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
-
-async function imageFault(bytes: Buffer): Promise<RefusalCode | null> {
-    // sharp reads many formats, SVG among them, and should meet only one.
-    if (!PNG_START.equals(bytes.subarray(0, PNG_START.length))) return 'signature_broken';
-
-    // Loaded on first use: it holds tens of megabytes, and not every office signs.
-    const { default: sharp } = await import('sharp');
-    sharp.cache(false);
-    try {
-        const { data: pixels, info } = await sharp(bytes, {
-            limitInputPixels: LIMITS.signaturePixels,
-        })
-            .flatten({ background: 'white' })
-            .greyscale()
-            .raw()
-            .toBuffer({ resolveWithObject: true });
-        return inkFault({ width: info.width, height: info.height, pixels });
-    } catch (error) {
-        return String(error).includes('pixel limit') ? 'signature_too_large' : 'signature_broken';
-    }
-}
+import { imageFault } from './signatureImage';
 
 async function uploadFault(context: Context, id: string): Promise<RefusalCode | null> {
     const [upload] = await findUploads(context, [id]);
