@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
     tasksOf,
     type ApprovalRequest,
@@ -87,14 +88,17 @@ export async function verifyRequest(context: Context, id: string): Promise<Audit
     }
     const publicKeys = await sealKeys.readPublicKeys();
 
-    const seals = chain.map(({ taskId, format, keyFingerprint, value }, index): CheckedSeal => {
+    const seals: CheckedSeal[] = [];
+    for (const { taskId, format, keyFingerprint, value } of chain) {
+        // Each record holds all that came before it, so a long chain must let other calls through.
+        await nextTurn();
         const task = tasksOf(request).find((candidate) => candidate.id === taskId) ?? null;
-        const previousSeal = chain[index - 1]?.value ?? null;
+        const previousSeal = seals.at(-1)?.seal ?? null;
         const record = sealRecord({ request, task, sha256ByUpload, previousSeal, keyFingerprint });
         const key = publicKeys.get(keyFingerprint);
         const holds = key && format === SEAL_FORMAT && sealHolds(record, value, key);
         const fault = key ? 'altered' : 'key_missing';
-        return {
+        seals.push({
             taskId,
             format,
             keyFingerprint,
@@ -102,7 +106,7 @@ export async function verifyRequest(context: Context, id: string): Promise<Audit
             record,
             seal: value,
             result: holds ? 'intact' : fault,
-        };
-    });
+        });
+    }
     return { request, seals, verification: summarise(request, seals) };
 }
