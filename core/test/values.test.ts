@@ -49,6 +49,16 @@ describe('formulas', () => {
         expect(values).toEqual({ whole: '0.99', third: '0.33' });
     });
 
+    it('follows the longest chain of the longest formulas', () => {
+        const chain = Array.from({ length: 199 }, (_, n) =>
+            field(`f${n}`, { type: 'formula', expression: `{f${n + 1}}${'+1'.repeat(490)}` }),
+        );
+        const { values } = readValues([...chain, field('f199', { format: 'number' })], {
+            f199: '0.5',
+        });
+        expect(values.f0).toBe('97510.50');
+    });
+
     it('gives a number or a named fault for any text', () => {
         const piece = fc.constantFrom(
             '{a}',

@@ -71,48 +71,47 @@ export function keysInFormula(expression: string): string[] {
 }
 
 /** Dividing only once, at the end, keeps `0.025 ÷ 3 × 3` exact. */
-type Fraction = [numerator: Big, denominator: Big];
-export type NoResult = 'formula_no_result' | 'formula_too_large';
-
-const ONE = new Big(1);
-const MAX_WORKING_DIGITS = 300;
-
-const Money = Big();
-Money.DP = 2;
-Money.RM = Big.roundHalfUp;
+type Fraction = [numerator: bigint, denominator: bigint];
+type NoResult = 'formula_no_result' | 'formula_too_large';
 
 const OPERATIONS: Record<Sign, (left: Fraction, right: Fraction) => Fraction> = {
-    '+': ([a, b], [c, d]) => [a.times(d).plus(c.times(b)), b.times(d)],
-    '-': ([a, b], [c, d]) => [a.times(d).minus(c.times(b)), b.times(d)],
-    '*': ([a, b], [c, d]) => [a.times(c), b.times(d)],
-    '/': ([a, b], [c, d]) => [a.times(d), b.times(c)],
+    '+': ([a, b], [c, d]) => [a * d + c * b, b * d],
+    '-': ([a, b], [c, d]) => [a * d - c * b, b * d],
+    '*': ([a, b], [c, d]) => [a * c, b * d],
+    '/': ([a, b], [c, d]) => [a * d, b * c],
 };
 
-type OperandLookup = (key: string) => string | undefined;
+function asFraction(decimal: string): Fraction {
+    const [whole = '', decimals = ''] = decimal.split('.');
+    return [BigInt(whole + decimals), BigInt(`1${'0'.repeat(decimals.length)}`)];
+}
 
-function fractionOf(term: Term, operandOf: OperandLookup): Fraction | NoResult {
-    if (!('sign' in term)) {
-        const value = 'key' in term ? operandOf(term.key) : term.number;
-        return value === undefined ? 'formula_no_result' : [new Big(value), ONE];
-    }
-    const left = fractionOf(term.left, operandOf);
-    if (typeof left === 'string') return left;
-    const right = fractionOf(term.right, operandOf);
-    if (typeof right === 'string') return right;
+function fractionOf(term: Term, operands: Map<string, Fraction>): Fraction | undefined {
+    if ('key' in term) return operands.get(term.key);
+    if ('number' in term) return asFraction(term.number);
 
-    const result = OPERATIONS[term.sign](left, right);
-    if (result[1].eq(0)) return 'formula_no_result';
-    return result.some((part) => part.c.length > MAX_WORKING_DIGITS) ? 'formula_too_large' : result;
+    const left = fractionOf(term.left, operands);
+    const right = fractionOf(term.right, operands);
+    const result = left && right && OPERATIONS[term.sign](left, right);
+    return result?.[1] === 0n ? undefined : result;
 }
 
 export function evaluateFormula(
-    formula: Formula,
-    operandOf: OperandLookup,
+    { root, keys }: Formula,
+    operandOf: (key: string) => string | undefined,
 ): { value: string } | { code: NoResult } {
-    const fraction = fractionOf(formula.root, operandOf);
-    if (typeof fraction === 'string') return { code: fraction };
+    // An operand may be a formula too. Computed mid-term, a chain of them would overflow the stack.
+    const operands = new Map<string, Fraction>();
+    for (const key of keys) {
+        const operand = operandOf(key);
+        if (operand !== undefined) operands.set(key, asFraction(operand));
+    }
+    const fraction = fractionOf(root, operands);
+    if (!fraction) return { code: 'formula_no_result' };
 
-    const result = new Money(fraction[0]).div(fraction[1]);
+    // The third decimal alone decides a rounding half up, so the rest can be cut off.
+    const [numerator, denominator] = fraction;
+    const result = new Big(`${(numerator * 1000n) / denominator}e-3`).round(2, Big.roundHalfUp);
     if (result.e >= LIMITS.formulaWholeDigits) return { code: 'formula_too_large' };
     return { value: result.toFixed(2) };
 }
