@@ -30,6 +30,8 @@ describe('the path', () => {
         ['amount', 'lt', '5000', undefined, false],
         ['due', 'lt', '2027-02-01', '2027-01-31', true],
         ['city', 'eq', 'New York', 'new  ＹＯＲＫ', true],
+        ['city', 'eq', 'Rome', 'Rome \u200b', true],
+        ['city', 'eq', 'Rome', 'Ro\ufe0fme', true],
         ['city', 'contains', 'york', 'New York', true],
         ['way', 'neq', 'Air', 'Air', false],
         ['needs', 'contains', 'Laptop', ['Laptop'], true],

@@ -22,8 +22,9 @@ export const isOrdering = (operator: Operator): boolean => ORDERING.includes(ope
 function folded(text: string): string {
     return text
         .normalize('NFKC')
-        .replace(/\p{Cf}/gu, '')
+        .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '')
         .replace(/\s+/g, ' ')
+        .trim()
         .toLowerCase();
 }
 
