@@ -19,7 +19,8 @@ export const apiRoutes = Router()
         res.setHeader('Cache-Control', 'no-store');
         next();
     })
-    .use(express.json({ limit: LIMITS.bodyBytes }))
+    // Not strict, since some clients send `null` for no body.
+    .use(express.json({ limit: LIMITS.bodyBytes, strict: false }))
     .use(publicAuthRoutes)
     .use(authenticate)
     .use(

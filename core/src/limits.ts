@@ -11,6 +11,7 @@ export const LIMITS = {
     steps: 50,
     branches: 50,
     peoplePerList: 1000,
+    faultsPerList: 100,
     formulaLength: 1000,
     formulaNesting: 20,
     wholeDigits: 18,

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { parseInput } from './schemas/common';
 
 export const PROBLEM_MESSAGES = {
     required: 'This is required',
@@ -87,7 +88,7 @@ function faultOfIssue(issue: z.core.$ZodIssue): Fault {
 export type Checked<T> = { ok: true; value: T } | { ok: false; problems: Problem[] };
 
 export function check<T>(schema: z.ZodType<T>, input: unknown): Checked<T> {
-    const result = schema.safeParse(input, { reportInput: true });
+    const result = parseInput(schema, input);
     if (result.success) return { ok: true, value: result.data };
 
     const firstAtEachPath = new Map<string, Problem>();

@@ -51,6 +51,48 @@ it("refuses to save or publish over another admin's newer edit", async () => {
     );
 });
 
+it('refuses to save the published version over a newer draft', async () => {
+    const { id } = await admin.publish({ steps: [anyOf([ben])] });
+    async function renamePublished(name) {
+        const [published] = await admin.get('/templates');
+        return admin.send('PUT', `/templates/${id}`, { ...published, name });
+    }
+    expect(verdict(await renamePublished('First'))).toBe('200');
+    await expectRefusal(renamePublished('Second'), '422 template_changed');
+});
+
+it('takes null for whatever may be left out', async () => {
+    const unset = { required: null, format: null, options: null, expression: null };
+    const form = await admin.publish({
+        category: null,
+        fields: times(200, (n) => ({ ...NOTE, ...unset, key: `note${n}` })),
+        steps: [anyOf([admin], { role: null, ccIds: null })],
+        branches: null,
+    });
+    expect(form.fields[0]).toEqual({ ...NOTE, key: 'note0', required: false });
+
+    for (const body of [{ signatureMethod: null, password: null }, null]) {
+        expect((await admin.approve(await ben.submit(form), body)).status).toBe('approved');
+    }
+    const unnamed = admin.send('POST', '/templates', {
+        name: null,
+        fields: [{ ...NOTE, key: null }],
+    });
+    expect((await expectRefusal(unnamed, '422 invalid_input')).problems).toEqual([
+        { path: 'name', code: 'required' },
+        { path: 'fields.0.key', code: 'required' },
+    ]);
+});
+
+it('stops reading a list after its first hundred faults', async () => {
+    const steps = times(50, () => anyOf(times(1000, (id) => ({ id }))));
+    const { problems } = await expectRefusal(
+        admin.send('POST', '/templates', { name: 'Big', steps }),
+        '422 invalid_input',
+    );
+    expect(problems).toHaveLength(100);
+});
+
 it('reports every problem at once, including people from another organisation', async () => {
     const [stranger] = await createOffice(url);
     const { id } = await admin.post('/templates', {

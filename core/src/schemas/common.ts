@@ -17,12 +17,41 @@ export function textSchema(maxLength: number): z.ZodString {
 
 export const nameSchema = textSchema(LIMITS.nameLength).min(1);
 
-/** Counts before it looks at the items, so that a huge list is refused at once. */
+/** Many programs send null for what they leave out, so a null that is refused counts as absent. */
+export function parseInput<T extends z.ZodType>(
+    schema: T,
+    input: unknown,
+): z.ZodSafeParseResult<z.output<T>> {
+    const result = schema.safeParse(input, { reportInput: true });
+    const nullKeys = result.error?.issues.flatMap(({ input: given, path }) =>
+        given === null && path.length === 1 ? path : [],
+    );
+    if (!nullKeys?.length) return result;
+
+    const kept = Object.entries(input ?? {}).filter(([key]) => !nullKeys.includes(key));
+    return schema.safeParse(Object.fromEntries(kept), { reportInput: true });
+}
+
+/** Counts first and stops after enough faults, so that any list is refused quickly. */
 export function listSchema<T extends z.ZodType>(
     item: T,
     maxLength: number,
 ): z.ZodType<z.output<T>[], z.input<T>[]> {
-    return z.array(z.custom<z.input<T>>()).max(maxLength).pipe(z.array(item));
+    return z
+        .array(z.custom<z.input<T>>())
+        .max(maxLength)
+        .transform((inputs, { issues }) => {
+            const items: z.output<T>[] = [];
+            for (const [index, input] of inputs.entries()) {
+                if (issues.length >= LIMITS.faultsPerList) break;
+                const result = parseInput(item, input);
+                if (result.success) items.push(result.data);
+                for (const issue of result.error?.issues ?? []) {
+                    issues.push({ ...issue, path: [index, ...issue.path] } as z.core.$ZodRawIssue);
+                }
+            }
+            return items;
+        });
 }
 
 export const peopleSchema = listSchema(idSchema, LIMITS.peoplePerList).transform((ids) => [

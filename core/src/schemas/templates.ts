@@ -22,10 +22,8 @@ export const fieldTypeSchema = z.enum([
     'formula',
     'copy',
 ]);
-export type FieldType = z.infer<typeof fieldTypeSchema>;
 
 export const textFormatSchema = z.enum(['plain', 'number', 'date']);
-export type TextFormat = z.infer<typeof textFormatSchema>;
 
 export const fieldSchema = z.object({
     key: keySchema,

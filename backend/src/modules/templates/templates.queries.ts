@@ -6,7 +6,17 @@ import { templates, templateVersions, type TemplateRow } from '../../db/schema';
 
 const { draft: _draft, ...stateColumns } = getTableColumns(templates);
 const { name, category, icon, fields, steps, branches } = templateVersions;
-const publishedColumns = { ...stateColumns, name, category, icon, fields, steps, branches };
+const publishedColumns = {
+    ...stateColumns,
+    name,
+    category,
+    icon,
+    fields,
+    steps,
+    branches,
+    // Not the draft's time, or saving this back would overwrite edits that its reader never saw.
+    updatedAt: templateVersions.publishedAt,
+};
 
 const newestVersion = and(
     eq(templateVersions.templateId, templates.id),

@@ -37,7 +37,7 @@ async function changeTemplate(
         }
         // The time also tells one edit from the next, so it must rise even within a millisecond.
         const updatedAt = now() > row.updatedAt ? now() : addMs(row.updatedAt, 1);
-        const change = { ...(await decide(row, tx)), updatedAt };
+        const change = { ...(await decide({ ...row, updatedAt }, tx)), updatedAt };
         await tx.update(templates).set(change).where(ownTemplate(context, id));
         return { before: row, after: { ...row, ...change } };
     });
@@ -77,17 +77,22 @@ export function publishTemplate(
     id: string,
     lastRead?: string,
 ): Promise<Template> {
-    const { caller, now } = context;
-    return changeTemplate(context, id, lastRead, async ({ draft, version: previous }, tx) => {
-        const directory = await directoryAt(tx, caller.orgId, caller.directoryRevision);
-        refuseProblems(checkPublishable(draft, directory));
+    const { caller } = context;
+    return changeTemplate(
+        context,
+        id,
+        lastRead,
+        async ({ draft, version: previous, updatedAt }, tx) => {
+            const directory = await directoryAt(tx, caller.orgId, caller.directoryRevision);
+            refuseProblems(checkPublishable(draft, directory));
 
-        const version = previous + 1;
-        await tx
-            .insert(templateVersions)
-            .values({ ...draft, templateId: id, version, publishedAt: now() });
-        return { status: 'published', version, hasUnpublishedChanges: false };
-    });
+            const version = previous + 1;
+            await tx
+                .insert(templateVersions)
+                .values({ ...draft, templateId: id, version, publishedAt: updatedAt });
+            return { status: 'published', version, hasUnpublishedChanges: false };
+        },
+    );
 }
 
 export function archiveTemplate(context: Context, id: string): Promise<Template> {
