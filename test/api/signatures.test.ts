@@ -35,6 +35,21 @@ it.each([
         'signature_dot',
         image(() => png(times(9, (n) => `<circle cx="${n * 40 + 20}" cy="50" r="9"/>`).join())),
     ],
+    [
+        'a diamond-shaped dot',
+        'signature_dot',
+        image(() => png('<path d="M50 30 l20 20 -20 20 -20 -20z"/>')),
+    ],
+    ['a solid triangle', 'signature_solid', image(() => png('<path d="M40 20 v140 h140z"/>'))],
+    [
+        'a tilted bar',
+        'signature_solid',
+        image(() =>
+            png(
+                '<path d="M50 60 L430 120" stroke="black" stroke-width="50" stroke-linecap="round"/>',
+            ),
+        ),
+    ],
     ['a black picture', 'signature_solid', image(() => png('<rect width="100%" height="100%"/>'))],
     [
         'a block on paper',

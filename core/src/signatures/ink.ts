@@ -9,21 +9,24 @@ export type InkFault = 'signature_blank' | 'signature_dot' | 'signature_solid';
 
 /** Pixels darker than this are ink. It takes in blue and red pens, and leaves out paper. */
 const INK_BELOW = 170;
-/** A stroke is at least this many pixels across, and this many times as long as it is thick. */
+/** A stroke is at least this many pixels across. */
 const STROKE_SPAN = 12;
-const STROKE_ELONGATION = 4;
+/** Its length over its thickness. By the measure below a disc has 3, a square 4 and a triangle 5. */
+const STROKE_ELONGATION = 6;
 /** Marks thicker than this are blocks rather than dots. */
 const DOT_THICKNESS = 24;
 /** No handwriting covers this much of its picture. */
 const SOLID_COVERAGE = 0.6;
 
+/** The outline that each neighbour of paper adds. By Crofton's formula, tilting changes little. */
+const EDGE = { beside: Math.PI / 8, diagonal: Math.PI / 8 / Math.SQRT2 };
+
 /** One connected patch of ink. */
 interface Mark {
     area: number;
     outline: number;
-    span: number;
-    /** The share of its bounding box that it fills. */
-    fill: number;
+    across: number;
+    down: number;
 }
 
 function* marksIn({ width, height, pixels }: GreyImage): Generator<Mark> {
@@ -47,7 +50,7 @@ function* marksIn({ width, height, pixels }: GreyImage): Generator<Mark> {
                 for (let dx = -1; dx <= 1; dx++) {
                     const neighbour = at + dy * width + dx;
                     if (!isInk(x + dx, y + dy)) {
-                        if (dx === 0 || dy === 0) outline++;
+                        outline += dx === 0 || dy === 0 ? EDGE.beside : EDGE.diagonal;
                     } else if (!seen[neighbour]) {
                         seen[neighbour] = 1;
                         waiting.push(neighbour);
@@ -55,8 +58,7 @@ function* marksIn({ width, height, pixels }: GreyImage): Generator<Mark> {
                 }
             }
         }
-        const [across, down] = [right - left + 1, bottom - top + 1];
-        return { area, outline, span: Math.max(across, down), fill: area / (across * down) };
+        return { area, outline, across: right - left + 1, down: bottom - top + 1 };
     }
 
     for (let at = 0; at < pixels.length; at++) {
@@ -72,14 +74,17 @@ export function inkFault(image: GreyImage): InkFault | null {
     let inked = 0;
     let hasStroke = false;
     let hasBlock = false;
-    for (const { area, outline, span, fill } of marksIn(image)) {
+    for (const { area, outline, across, down } of marksIn(image)) {
         // A line of length L and thickness T has an area near L × T and an outline near 2 × L.
-        const thickness = (2 * area) / outline;
-        const isSlab = fill > 0.95 && thickness > DOT_THICKNESS;
-        const isLong = outline / 2 >= (STROKE_ELONGATION + 3) * thickness;
+        const length = outline / 2;
+        const thickness = area / length;
+        const isLong =
+            Math.max(across, down) >= STROKE_SPAN && length >= STROKE_ELONGATION * thickness;
+        const isThick = thickness > DOT_THICKNESS;
+        const isSlab = area > 0.95 * across * down || length < Math.hypot(across, down) + thickness;
         inked += area;
-        hasStroke ||= span >= STROKE_SPAN && isLong && !isSlab;
-        hasBlock ||= thickness > DOT_THICKNESS;
+        hasStroke ||= isLong && !(isThick && isSlab);
+        hasBlock ||= isThick;
     }
 
     if (inked === 0) return 'signature_blank';
