@@ -13,6 +13,9 @@ it('brings the focused input above the keyboard on iOS, unless it is in view', (
     const shrinkTo = (height) =>
         fireEvent(screen.root, 'layout', { nativeEvent: { layout: { height } } });
 
+    // The focus is still elsewhere, as it is for a page behind a sheet.
+    shrinkTo(300);
+    fireEvent(screen.root, 'focus', { stopPropagation: jest.fn() });
     fireEvent.scroll(screen.root, { nativeEvent: { contentOffset: { y: 200 } } });
     shrinkTo(600);
     shrinkTo(300);

@@ -16,13 +16,14 @@ export function Scroller({
     ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
     const scroller = useRef<ScrollView>(null);
+    const holdsFocus = useRef(false);
     const scrolledTo = useRef(0);
     useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
 
     function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
         const frame = scroller.current?.getNativeScrollRef();
         const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
-        if (!frame || !input) return;
+        if (!holdsFocus.current || !frame || !input) return;
         input.measureLayout(frame, (_left, top, _width, height) => {
             const y = Math.min(top, top + height + CLEARANCE - layout.height);
             if (y > scrolledTo.current) scroller.current?.scrollTo({ y });
@@ -32,6 +33,12 @@ export function Scroller({
     // Android and browsers follow the focus by themselves when the view shrinks.
     const following: ScrollViewProps = {
         onLayout: revealFocusedInput,
+        onFocus(event) {
+            // A sheet's input is no concern of the page behind it.
+            event.stopPropagation();
+            holdsFocus.current = true;
+        },
+        onBlur: () => (holdsFocus.current = false),
         onScroll: ({ nativeEvent }) => (scrolledTo.current = nativeEvent.contentOffset.y),
     };
     return (

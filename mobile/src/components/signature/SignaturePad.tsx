@@ -7,7 +7,7 @@ import {
 } from '@nodmark/core';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
@@ -17,6 +17,7 @@ import { FooterButtons } from '../common/FooterButtons';
 import { Column, layout, Row } from '../common/Layout';
 import { ErrorNotice, OfflineBanner } from '../common/Notice';
 import { centredAt } from '../common/Screen';
+import { Scroller } from '../common/Scroller';
 import { Layer } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { summaryOf } from '../requests/RequestCard';
@@ -95,14 +96,13 @@ export function SignaturePad({ request, onSign, onClose }: Props): ReactElement 
             <OfflineBanner />
             <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.page}>
                 <Column fill style={[styles.width, styles.content, isSideways && styles.sideways]}>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
+                    <Scroller
                         contentContainerStyle={styles.details}
                         style={isSideways ? styles.beside : styles.above}
                     >
                         <WhatIsSigned request={request} />
                         <PadOptions signing={signing} needsPassword={needsPassword} />
-                    </ScrollView>
+                    </Scroller>
                     <Column fill style={styles.desk}>
                         <View style={layout.fill}>
                             <Paper
