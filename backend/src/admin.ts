@@ -20,9 +20,10 @@ function parsedBy<T>(schema: z.ZodType<T>, expected: string): (text: string) => 
 }
 
 async function withDatabase(work: (db: Database) => Promise<void>): Promise<void> {
-    const db = openDatabase(parseSettings(readEnvironment()).DATABASE_URL);
+    const { DATABASE_URL } = parseSettings(readEnvironment());
+    await migrate(DATABASE_URL);
+    const db = openDatabase(DATABASE_URL);
     try {
-        await migrate(db);
         await work(db);
     } finally {
         await db.$client.end();

@@ -26,8 +26,8 @@ export interface RunningServer {
 
 async function openServices(chosen: ChosenServices): Promise<Services> {
     const { DATABASE_URL, DATA_DIR } = chosen.settings;
+    await migrate(DATABASE_URL);
     const db = openDatabase(DATABASE_URL);
-    await migrate(db);
     const files = new FileStore(DATA_DIR);
     await files.prepare();
     return {

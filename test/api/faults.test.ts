@@ -25,6 +25,23 @@ async function cutDatabaseOff() {
     return () => administer(`alter database ${name} allow_connections true`);
 }
 
+async function lockRequests() {
+    const blocker = new pg.Client(own.storage.settings.DATABASE_URL);
+    await blocker.connect();
+    await blocker.query('begin; select from requests for update');
+    return blocker;
+}
+
+it('answers 503 while its database hangs, and decides once on the retry', async () => {
+    const { ada, request } = await oneRequest(await own.start());
+    const approve = () => ada.tryTo('approve', request, {}, { 'Idempotency-Key': 'once' });
+    const blocker = await lockRequests();
+    await expectRefusal(approve(), '503 database_unavailable');
+
+    await blocker.end();
+    expect((await approve()).body.data.history).toHaveLength(2);
+});
+
 it('starts two servers together on an empty database, with one key between them', async () => {
     const servers = await Promise.all([own.start(), own.start()]);
     const [first, second] = servers.map((server) => /"sealKey":"(\w+)"/.exec(server.output())[1]);

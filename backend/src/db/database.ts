@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { logFailure } from '../utils/logger';
+import { isDatabaseUnavailable } from './errors';
 
 /** The pool, or one transaction on it. */
 export type Queries = NodePgDatabase;
@@ -12,8 +13,11 @@ export function connectionOptions(connectionString: string): pg.ClientConfig {
     return { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
 }
 
-export function openDatabase(url: string): Database {
-    const pool = new pg.Pool({ ...connectionOptions(url), max: 12 });
+/** Shorter than the app's time-out, so that a database that hangs gets a clear answer. */
+const QUERY_TIMEOUT_MS = 12_000;
+
+export function openDatabase(url: string, queryTimeoutMs = QUERY_TIMEOUT_MS): Database {
+    const pool = new pg.Pool({ ...connectionOptions(url), max: 12, query_timeout: queryTimeoutMs });
     // With no listener, a connection that drops would end the process.
     pool.on('connect', (client) => client.on('error', logFailure('Database connection lost')));
     pool.on('error', () => undefined);
@@ -26,10 +30,14 @@ export async function inTransaction<T>(
     work: (tx: Queries) => Promise<T>,
 ): Promise<T> {
     const client = await db.$client.connect();
+    let isBroken = false;
     try {
         return await drizzle(client, OPTIONS).transaction(work);
+    } catch (error) {
+        isBroken = isDatabaseUnavailable(error);
+        throw error;
     } finally {
-        client.release();
+        client.release(isBroken);
     }
 }
 

@@ -23,7 +23,8 @@ export function refuseOn(constraint: string, refusal: () => Refusal): (error: un
 const UNAVAILABLE_CODE =
     /^(08|28|3D|53|57|25006|55000|E(CONN|PIPE|TIMEDOUT|HOSTUN|NETUN|NOTFOUND|AI_))/;
 // The driver's own connection errors have no code.
-const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+const UNAVAILABLE_MESSAGE =
+    /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
     const cause = rootCauseOf(error);

@@ -2,10 +2,12 @@ import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { MIGRATIONS_DIR } from '../config/paths';
 import { jobLogger } from '../jobs/queue';
-import type { Database } from './database';
+import { openDatabase } from './database';
 
 /** Holds a lock throughout, so that servers which start together take turns. */
-export async function migrate(db: Database): Promise<void> {
+export async function migrate(databaseUrl: string): Promise<void> {
+    // A migration takes as long as it takes.
+    const db = openDatabase(databaseUrl, 0);
     const lockHolder = await db.$client.connect();
     try {
         await lockHolder.query("select pg_advisory_lock(hashtext('nodmark.migrate'))");
@@ -14,5 +16,6 @@ export async function migrate(db: Database): Promise<void> {
     } finally {
         // Closing the connection frees the lock.
         lockHolder.release(true);
+        await db.$client.end();
     }
 }

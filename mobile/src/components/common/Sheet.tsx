@@ -1,7 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import {
+    Keyboard,
+    KeyboardAvoidingView,
+    Modal,
+    Platform,
+    Pressable,
+    StyleSheet,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../../constants/theme';
@@ -25,8 +32,15 @@ export function Layer({ title, onClose, children }: LayerProps): ReactElement | 
         if (Keyboard.isVisible()) Keyboard.dismiss();
     }, []);
 
+    // iOS refuses a modal while another is still going, as when one sheet leads to the next.
+    const [isClear, setClear] = useState(Platform.OS !== 'ios');
+    useEffect(() => {
+        const timer = setTimeout(() => setClear(true), 80);
+        return () => clearTimeout(timer);
+    }, []);
+
     // A tapped push opens a screen on top. iOS would leave the modal over it, and Android lose it.
-    if (!isFocused) return null;
+    if (!isFocused || !isClear) return null;
     return (
         <Modal
             transparent
