@@ -57,7 +57,10 @@ test('shows stored lists and requests when it starts with the server out of reac
     await expect(app.button('Approve')).toBeDisabled();
 });
 
-test('pages through My requests, and filters them', async ({ open, office: { admin, pat } }) => {
+test('pages through My requests, keeps its place behind a request, and filters', async ({
+    open,
+    office: { admin, pat },
+}) => {
     const form = await admin.publish({ steps: [anyOf([admin])] });
     const oldest = await admin.reject(await pat.submit(form));
     await Promise.all(times(24, () => pat.submit(form)));
@@ -69,8 +72,33 @@ test('pages through My requests, and filters them', async ({ open, office: { adm
         await app.page.mouse.wheel(0, 2000);
         await expect(app.text(oldest.serialNo)).toBeVisible({ timeout: 300 });
     }).toPass({ timeout: 15_000 });
+
+    const row = app.button(new RegExp(oldest.serialNo));
+    await row.click();
+    await app.press('Edit & Resubmit', 'Back', 'Back');
+    await expect(row).toBeInViewport();
+
     await app.choose('Rejected');
     await expect(app.button(/Purchase/)).toHaveCount(1);
+});
+
+test('an Inbox that was emptied from behind its requests shows the next one', async ({
+    open,
+    office: { ann, submitTo },
+}) => {
+    const waiting = await Promise.all(times(3, () => submitTo(anyOf([ann]))));
+    const app = await open(ann, '/inbox');
+    for (const { request } of waiting) {
+        await app.press(new RegExp(request.serialNo), 'Reject');
+        await expect(app.input('Reason')).toBeFocused();
+        await app.page.keyboard.type('No');
+        await app.press('Reject request');
+        await app.sees('Rejected by Ann');
+        await app.press('Back');
+        await expect(app.text(request.serialNo)).toHaveCount(0);
+    }
+    await app.sees('You are all caught up');
+    await app.sees((await submitTo(anyOf([ann]))).request.serialNo);
 });
 
 test('Me changes the profile, password and language, and hints at blocked notifications', async ({

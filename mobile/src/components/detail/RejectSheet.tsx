@@ -60,6 +60,7 @@ export function RejectSheet({
                 hint={t('decision.reasonHint', { name: request.applicantName })}
                 required
                 multiline
+                autoFocus={decision.comment === ''}
                 value={decision.comment}
                 onChange={(comment) => {
                     decision.setComment(comment);

@@ -5,6 +5,7 @@ import { usePeople } from '../../hooks/usePeople';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { TopTabs } from '../common/TopTabs';
+import { AsleepWhenBehind } from '../requests/AsleepWhenBehind';
 import { MemberList } from './MemberList';
 import { RoleList } from './RoleList';
 
@@ -31,7 +32,11 @@ export function MembersScreen(): ReactElement {
             }
         >
             <Loaded reading={reading}>
-                {(people) => <List people={people} reload={reading.reload} />}
+                {(people) => (
+                    <AsleepWhenBehind>
+                        <List people={people} reload={reading.reload} />
+                    </AsleepWhenBehind>
+                )}
             </Loaded>
         </Screen>
     );

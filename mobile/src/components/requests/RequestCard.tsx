@@ -17,7 +17,8 @@ export function summaryOf(keyValues: KeyValue[]): string {
         kind === 'number' || kind === 'date'
             ? `${label} ${formatValue(kind, value)}`
             : formatValue(kind, value);
-    return keyValues.map(inWords).join(' · ');
+    // A copy field would say the same twice.
+    return [...new Set(keyValues.map(inWords))].join(' · ');
 }
 
 interface Props {
