@@ -48,6 +48,7 @@ function OptionSettings({ editor, item, onChange }: Props): ReactElement {
             label={t('editor.options')}
             hint={t('editor.optionsHint')}
             multiline
+            numberOfLines={typed.split('\n').length + 1}
             value={typed}
             error={editor.messagesAt(item.uid).options}
             onChange={(text) => {
@@ -77,11 +78,11 @@ function FileSettings({ item, onChange }: Props): ReactElement {
 
 function FormulaSettings(props: Props): ReactElement {
     const { editor, item, onChange } = props;
+    const { fields } = editor.blueprint;
     return (
         <FormulaField
-            operands={othersThan(props).filter((field) =>
-                canBeNumber(field, editor.blueprint.fields),
-            )}
+            fields={fields}
+            operands={othersThan(props).filter((field) => canBeNumber(field, fields))}
             value={item.expression ?? ''}
             error={editor.messagesAt(item.uid).expression}
             onChange={(expression) => onChange({ expression })}

@@ -1,4 +1,10 @@
-import { fieldTypeSchema, keysRequiredByRules, suggestKey, type Field } from '@nodmark/core';
+import {
+    fieldTypeSchema,
+    keysRequiredByRules,
+    suggestKey,
+    valueKindOf,
+    type Field,
+} from '@nodmark/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RadioField, TickField } from '../common/Choices';
@@ -16,6 +22,7 @@ export function FieldSheet(props: ItemSheetProps<Tracked<Field>>): ReactElement 
     const [isKeyOpen] = useState(item.key === '' || messages.key !== undefined);
     const [keyFollowsLabel, setKeyFollowsLabel] = useState(item.key === '');
     const isRequiredByRule = item.key !== '' && keysRequiredByRules(branches).includes(item.key);
+    const keyMatters = valueKindOf(item, fields) === 'number' || !keyFollowsLabel;
     const Settings = FIELD_SETTINGS[item.type];
 
     function rename(label: string): void {
@@ -54,7 +61,7 @@ export function FieldSheet(props: ItemSheetProps<Tracked<Field>>): ReactElement 
                 value={item.required || isRequiredByRule}
                 onChange={(required) => onChange({ required })}
             />
-            {isKeyOpen && (
+            {isKeyOpen && keyMatters && (
                 <TextField
                     label={t('editor.key')}
                     hint={t('editor.keyHint')}

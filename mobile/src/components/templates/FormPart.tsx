@@ -7,6 +7,7 @@ import { Section } from '../common/Layout';
 import { Text } from '../common/Text';
 import { newField, patched, without } from './blueprint';
 import { FieldSheet } from './FieldSheet';
+import { withLabels } from './formulaWords';
 import { ItemRow } from './ItemRow';
 import { SortableList } from './SortableList';
 import { TemplateDetails } from './TemplateDetails';
@@ -14,10 +15,11 @@ import type { Editor } from './useEditor';
 
 const nameOf = (field: Field): string => field.label || t('editor.unnamed');
 
-function summaryOf({ type, format = 'plain', required, expression, options = [] }: Field): string {
+function summaryOf(field: Field, fields: Field[]): string {
+    const { type, format = 'plain', required, expression = '', options = [] } = field;
     return [
         type === 'text' ? t(`editor.format.${format}`) : t(`editor.type.${type}`),
-        type === 'formula' && expression,
+        type === 'formula' && withLabels(expression, fields),
         (type === 'single' || type === 'multi') && formatNames(options, 3),
         required && t('editor.required'),
     ]
@@ -60,7 +62,7 @@ export function FormPart({ editor }: { editor: Editor }): ReactElement {
                     renderItem={(item, index) => (
                         <ItemRow
                             name={nameOf(item)}
-                            summary={summaryOf(settled.fields[index] ?? item)}
+                            summary={summaryOf(settled.fields[index] ?? item, settled.fields)}
                             messages={editor.messagesAt(item.uid)}
                             onEdit={() => setOpened({ ...item })}
                             onRemove={() => remove(item.uid)}
