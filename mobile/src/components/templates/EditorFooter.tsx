@@ -1,5 +1,5 @@
 import type { Problem, Template } from '@nodmark/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { detailOf } from '../../api/client';
 import { templatesApi } from '../../api/templates.api';
@@ -22,9 +22,11 @@ interface Props {
 export function EditorFooter({ editor, onProblems, onSaved, onPublished }: Props): ReactElement {
     const { t } = useTranslation();
     const action = useAction();
+    const [lastAttempt, setLastAttempt] = useState<Parameters<typeof attempt>>(['save']);
     const { saved } = editor;
 
     function attempt(step: 'save' | 'publish', as?: 'copy'): void {
+        setLastAttempt([step, as]);
         const problems = editor.problemsBefore(step);
         if (problems.length > 0) {
             onProblems(problems);
@@ -40,7 +42,7 @@ export function EditorFooter({ editor, onProblems, onSaved, onPublished }: Props
 
     return (
         <>
-            <ErrorNotice error={action.error} retry={() => attempt(editor.tried ?? 'save')} />
+            <ErrorNotice error={action.error} retry={() => attempt(...lastAttempt)} />
             {saved && detailOf(action.error)?.code === 'template_changed' && (
                 <Row wrap>
                     <Button

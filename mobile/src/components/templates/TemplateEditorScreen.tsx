@@ -46,8 +46,8 @@ function TemplateEditor({
 
     // A computer shows the preview beside the other two parts.
     const parts = PARTS.filter((value) => !isWide || value !== 'preview');
-    const [chosen, setChosen] = useState<Part>('form');
-    const part = parts.includes(chosen) ? chosen : 'form';
+    const { tab } = useLocalSearchParams();
+    const part = parts.find((value) => value === tab) ?? 'form';
     const tabs = parts.map((value) => ({
         value,
         label: t(`editor.part.${value}`),
@@ -55,7 +55,7 @@ function TemplateEditor({
     }));
 
     function show(next: Part): void {
-        setChosen(next);
+        router.setParams({ tab: next });
         scroller.current?.scrollTo({ y: 0, animated: false });
     }
 

@@ -23,8 +23,7 @@ export interface Editor {
     saved: Template | undefined;
     isUnsaved: boolean;
     edit: (change: (blueprint: Blueprint) => Partial<Blueprint>) => void;
-    tried: 'save' | 'publish' | null;
-    /** Empty until a save or publish has been tried. */
+    /** Empty except between a refused save or publish and the mending of its last problem. */
     problems: Problem[];
     /** One item's messages by property, or the template's own. */
     messagesAt: (uid?: string) => Messages;
@@ -70,8 +69,12 @@ export function useEditor(template: Template | undefined, people: People): Edito
     const paths = pathsOf(blueprint);
 
     return {
-        ...{ blueprint, settled, people, saved, isUnsaved, tried, problems },
-        edit: (change) => void setValues((current) => ({ ...current, ...change(current) })),
+        ...{ blueprint, settled, people, saved, isUnsaved, problems },
+        edit(change) {
+            // Or else whatever is added next would open with errors, for being unfinished.
+            if (problems.length === 0) setTried(null);
+            void setValues((current) => ({ ...current, ...change(current) }));
+        },
         messagesAt(uid) {
             const prefix = uid ? `${paths.get(uid) ?? ''}.` : '';
             const own = problems
