@@ -1,6 +1,6 @@
 import { SIZES } from '../support/chromium';
 import { AMOUNT, anyOf, FILES, NOTE, overFiveThousand } from '../support/office';
-import { pickPeople } from './building';
+import { addField, pickPeople } from './building';
 import { test as base, expect } from './fixtures';
 
 const test = base.extend({
@@ -54,7 +54,7 @@ test('a step says whom it reaches, and the preview follows sample values', async
     await app.sees('only one person today');
     await app.press('Remove Ann');
     await app.sees('the step goes to the admins');
-    await pickPeople(app, 'Approvers', 'Bob', 'Pat');
+    await app.input('Approvers').pressSequentially('Bob\nPat\n');
     await app.sees('Any one of 2: Bob, Pat');
     await app.choose('Independent');
     await pickPeople(app, 'CC', 'Ann');
@@ -66,6 +66,31 @@ test('a step says whom it reaches, and the preview follows sample values', async
     await app.fill({ Amount: '8000' });
     await expect(app.step('Finance')).toBeVisible();
     expect((await saved()).steps[0]).toMatchObject({ independent: true, ccIds: [office.ann.id] });
+
+    await app.page.reload();
+    await expect(app.button('Edit First')).toBeVisible();
+});
+
+test('a formula is typed and tapped in labels, and stored in keys', async ({
+    editor: { app, saved },
+}) => {
+    const { keyboard } = app.page;
+    await addField(app, 'Unit price', { type: 'Number' });
+    await addField(app, 'Total', { type: 'Formula' });
+    await app.press('Edit Total', 'Insert Amount', 'Insert +');
+    await keyboard.type('{unit price}) × 2');
+    await keyboard.press('Home');
+    await app.press('Insert (');
+    await keyboard.type('1 + ');
+    await app.press('Done', 'Edit Amount');
+    await app.fill({ Label: 'Freight' });
+    await app.press('Done');
+
+    await app.sees('( 1 + {Freight} + {Unit price}) × 2');
+    expect((await saved()).fields.at(-1).expression).toBe('( 1 + {amount} + {unit_price}) × 2');
+
+    await app.press('Add field');
+    await expect(app.input('Label')).toHaveAttribute('aria-invalid', 'false');
 });
 
 test("loses neither admin's work when two edit one template", async ({
@@ -95,9 +120,9 @@ test('manages members and the organisation', async ({ open, office: { admin, ann
     await admin.patch(`/members/${bob.id}`, { active: false });
     const app = await open(admin, '/me');
     await app.press(/^Members/, /^Bob.*Deactivated/, 'Reactivate', /^Ann/);
-    await app.fill({ 'Job title': 'Treasurer' });
     await app.choose('Admin');
-    await app.press('Save', 'Invite people');
+    await app.input('Job title').pressSequentially('Treasurer\n');
+    await app.press('Invite people');
     await app.fill({ 'Or send it to an e-mail address': 'new@example.test' });
     await app.press('Send invitation');
     await app.sees('E-mail is not set up');

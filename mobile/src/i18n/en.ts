@@ -251,6 +251,7 @@ export const en = {
     },
     detail: {
         title: 'Request',
+        waitingAt: 'Waiting at the step {{step}}',
         rejectedBy: 'Rejected by {{name}}',
         withdraw: 'Withdraw',
         withdrawTitle: 'Withdraw this request?',
@@ -515,6 +516,7 @@ export const en = {
         search: 'Search by name or title',
         noMatch: 'Nobody matches',
         noMatchHint: 'Try another spelling.',
+        moreMatches: '{{others}} more: type a name to find them.',
         invite: 'Invite people',
         inviteCode: 'Invite code',
         codeWorksUntil: 'Anyone with this code can join until {{time}}.',
@@ -537,6 +539,7 @@ export const en = {
         admin: 'Admin',
         member: 'Member',
         deactivated: 'Deactivated',
+        wasDeactivated: 'Account deactivated',
         deactivate: 'Deactivate',
         deactivateTitle: 'Deactivate {{name}}?',
         deactivateWarning: 'They are signed out at once',

@@ -320,6 +320,7 @@ export const zh: typeof en = {
     },
     detail: {
         title: '申请',
+        waitingAt: '正在等待“{{step}}”审批',
         rejectedBy: '被{{name}}驳回',
         withdraw: '撤回',
         withdrawTitle: '撤回此申请？',
@@ -536,7 +537,7 @@ export const zh: typeof en = {
         title: '规则',
         numbered: '规则 {{number}}',
         when: '当{{condition}} 时',
-        condition: '{{field}}{{operator}} {{value}}',
+        condition: '“{{field}}”{{operator}} {{value}}',
         sentenceAfter: '当{{condition}} 时，在“{{anchor}}”之后增加“{{steps}}”',
         sentenceFirst: '当{{condition}} 时，在最前面增加“{{steps}}”',
         operator: {
@@ -573,6 +574,7 @@ export const zh: typeof en = {
         search: '按姓名或职位搜索',
         noMatch: '没有匹配的成员',
         noMatchHint: '请换个写法试试。',
+        moreMatches: '还有 {{others}} 人，输入姓名即可查找。',
         invite: '邀请成员',
         inviteCode: '邀请码',
         codeWorksUntil: '{{time}} 之前，任何人都可凭此码加入。',
@@ -595,6 +597,7 @@ export const zh: typeof en = {
         admin: '管理员',
         member: '成员',
         deactivated: '已停用',
+        wasDeactivated: '账号已停用',
         deactivate: '停用',
         deactivateTitle: '停用{{name}}？',
         deactivateWarning: '此人将立即退出登录',

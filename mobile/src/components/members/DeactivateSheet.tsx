@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/members.api';
 import { orEmpty, useForm } from '../../hooks/useForm';
+import { showToast } from '../../stores/overlays.store';
 import { FormSheet } from '../common/FormSheet';
 import { Notice } from '../common/Notice';
 import { SelectField } from '../common/SelectField';
@@ -18,8 +19,14 @@ export function DeactivateSheet({
     onClose: () => void;
 }): ReactElement {
     const { t } = useTranslation();
-    const form = useForm(memberChangeSchema, { successorId: member.successorId }, (handover) =>
-        membersApi.change(member.id, { ...handover, active: false }).then(onClose),
+    const form = useForm(
+        memberChangeSchema,
+        { successorId: member.successorId },
+        async (handover) => {
+            await membersApi.change(member.id, { ...handover, active: false });
+            showToast(t('members.wasDeactivated'));
+            onClose();
+        },
     );
     return (
         <FormSheet

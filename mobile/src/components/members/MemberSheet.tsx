@@ -66,8 +66,16 @@ export function MemberSheet({ member, members, onDeactivate, onClose }: Props): 
             <Text variant="small" muted selectable>
                 {member.email}
             </Text>
-            <TextField label={t('members.name')} {...form.bind('displayName')} />
-            <TextField label={t('members.title')} {...orEmpty(form.bind('title'))} />
+            <TextField
+                label={t('members.name')}
+                onSubmitEditing={form.submit}
+                {...form.bind('displayName')}
+            />
+            <TextField
+                label={t('members.title')}
+                onSubmitEditing={form.submit}
+                {...orEmpty(form.bind('title'))}
+            />
             <SelectField
                 label={t('members.manager')}
                 options={managers}

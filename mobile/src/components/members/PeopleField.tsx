@@ -57,6 +57,8 @@ export function PeopleField({
                 value={query}
                 onChange={setQuery}
                 onFocus={() => setSuggesting(true)}
+                // eslint-disable-next-line @typescript-eslint/no-deprecated -- the web lacks submitBehavior
+                blurOnSubmit={false}
                 onSubmitEditing={() => query && add(matches[0])}
             />
             {isSuggesting &&
@@ -72,6 +74,11 @@ export function PeopleField({
                             onPress={() => add(member)}
                         />
                     ))}
+            {isSuggesting && matches.length > SUGGESTIONS && (
+                <Text variant="small" muted>
+                    {t('members.moreMatches', { others: matches.length - SUGGESTIONS })}
+                </Text>
+            )}
             {query !== '' && matches.length === 0 && (
                 <Text variant="small" muted>
                     {t('members.noMatch')}

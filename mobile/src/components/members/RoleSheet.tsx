@@ -43,6 +43,7 @@ export function RoleSheet({ role, members, onClose }: Props): ReactElement {
                 label={t('roles.name')}
                 placeholder={t('roles.nameExample')}
                 required
+                autoFocus={!role}
                 {...form.bind('name')}
             />
             <PeopleField
