@@ -70,6 +70,7 @@ test('the core job, from an empty database to a signed approval that survives a 
         await ben.attach(pdfFile('Quote.pdf', '%PDF the quote'));
         await ben.sees('8,000.00', 'Quote.pdf', 'Ada, Maya');
         await ben.press('Submit');
+        await expect(ben.text('Waiting at the step Manager')).toBeInViewport();
 
         await maya.press('To approve: 1', /Purchase/, 'Approve');
         await admin.press('Inbox, 1 waiting', /Purchase/, 'Approve');

@@ -11,16 +11,17 @@ import { useResource, type Reading } from '../../hooks/useResource';
 import { useOnline } from '../../stores/connection.store';
 import { Beside, Section } from '../common/Layout';
 import { NotLoaded, RefreshFailure } from '../common/Loaded';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { RequestTimeline } from '../timeline/RequestTimeline';
 import { AlreadyHandled } from './AlreadyHandled';
 import { ApplicantBar } from './ApplicantBar';
 import { DecisionBar } from './DecisionBar';
 import { Ownership } from './Ownership';
+import { RejectionNotice } from './RejectionNotice';
 import { RequestTools } from './RequestTools';
 import { RequestValues } from './RequestValues';
 import { useDecision } from './useDecision';
+import { WaitingFor } from './WaitingFor';
 
 /** Clears the unread dot, again for each thing that happens while the request is being looked at. */
 function useMarkRead({ id, history }: ApprovalRequest): void {
@@ -48,7 +49,6 @@ function RequestDetail({
     const scroller = useRef<ScrollView>(null);
     useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [overtaken?.id]);
 
-    const rejection = request.history.find((entry) => entry.action === 'rejected');
     const isMineAndOpen = request.applicantId === member.id && request.status === 'in_progress';
     const awaitsResubmission = mayResubmit(request, member.id) && !request.resubmittedAs;
     const applicantBar = (isMineAndOpen || awaitsResubmission) && (
@@ -71,13 +71,8 @@ function RequestDetail({
         >
             <RefreshFailure reading={reading} />
             <AlreadyHandled decision={decision} />
-            {rejection && (
-                <Notice
-                    tone="bad"
-                    title={t('detail.rejectedBy', { name: rejection.actorName })}
-                    message={rejection.comment ?? ''}
-                />
-            )}
+            <RejectionNotice request={request} />
+            {!task && <WaitingFor request={request} />}
             <Ownership request={request} task={task} />
             <Beside
                 main={
