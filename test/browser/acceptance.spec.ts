@@ -111,7 +111,9 @@ test('8. Rejection', async ({ open, office: { pat, ann, submitTo } }) => {
 
     await expect.poll(() => notificationTitles(applicant)).toEqual(['Purchase rejected']);
     await tapNotification(applicant);
-    await applicant.sees(/^Rejected$/, 'Too dear', 'Edit & Resubmit');
+    await applicant.sees(/^Rejected$/, 'Too dear');
+    await applicant.press('Edit & Resubmit');
+    await applicant.sees('Approval path', 'Too dear');
 });
 
 test('9. Push deep link', async ({ open, emptyStorage }) => {

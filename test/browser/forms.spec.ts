@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { AMOUNT, anyOf, FILES, NOTE, PASSWORD, PRICED } from '../support/office';
 import { shared } from '../support/shared';
@@ -38,6 +38,25 @@ test('F1, F2: computes exactly from numbers as people type them', async ({ form 
     await app.fill({ Amount: '1,2,3' });
     await app.press('Submit');
     await app.sees('Enter a number', 'Please check: Amount');
+});
+
+test('a refused submit brings its first fault into view', async ({ form }) => {
+    const notes = ['a', 'b', 'c', 'd', 'e', 'f'].map((key) => ({ ...NOTE, key, multiline: true }));
+    const { app } = await form([...notes, { ...AMOUNT, required: true }]);
+    await expect(app.input('Amount')).not.toBeInViewport();
+    await app.press('Submit');
+    await expect(app.input('Amount')).toBeInViewport({ ratio: 1 });
+});
+
+test('a category has one heading, however it was capitalised', async ({
+    open,
+    office: { admin },
+}) => {
+    for (const category of ['Travel', 'travel'])
+        await admin.publish({ category, steps: [anyOf([admin])] });
+    const app = await open(admin, '/new');
+    await expect(app.button('Purchase')).toHaveCount(2);
+    await expect(app.role('heading', /travel/i)).toHaveCount(1);
 });
 
 test('reads 8,000 as eight on a German device, says so, and keeps it on resubmission', async ({
@@ -104,17 +123,17 @@ test('F5, F6: a failed submit keeps the draft and its files through a restart', 
 
 test('shrinks a large photo, shows its progress, and leaves out a file over 20 MB', async ({
     form,
-}) => {
+}, info) => {
     const { app, submitted } = await form([FILES]);
     const raw = { width: 1000, height: 750, channels: 3 };
-    const buffer = await sharp(randomBytes(2_250_000), { raw })
+    // On disk, since a buffer of this size is slow to reach the browser.
+    const [photo, huge] = ['Receipt.jpg', 'Huge.pdf'].map((name) => info.outputPath(name));
+    const { size } = await sharp(randomBytes(2_250_000), { raw })
         .resize(4000)
         .jpeg({ quality: 95 })
-        .toBuffer();
-    await app.attach(
-        { name: 'Receipt.jpg', mimeType: 'image/jpeg', buffer },
-        pdfFile('Huge.pdf', Buffer.alloc(21_000_000)),
-    );
+        .toFile(photo);
+    writeFileSync(huge, Buffer.alloc(21_000_000));
+    await app.attach(photo, huge);
     await app.sees('Receipt.jpg', 'Huge.pdf was left out');
 
     await app.page.route('**/uploads', async (route) => {
@@ -122,7 +141,7 @@ test('shrinks a large photo, shows its progress, and leaves out a file over 20 M
         await route.continue();
     });
     await app.press('Submit');
-    expect((await submitted()).attachments[0].sizeBytes).toBeLessThan(buffer.length / 2);
+    expect((await submitted()).attachments[0].sizeBytes).toBeLessThan(size / 2);
 });
 
 test('a copy follows its source until it is edited, or takes the last request', async ({
@@ -135,11 +154,18 @@ test('a copy follows its source until it is edited, or takes the last request', 
     ]);
     await app.fill({ Note: 'One' });
     await expect(app.input('Echo')).toHaveValue('One');
+    await app.press('Submit', 'Withdraw', 'Withdraw request', 'Edit & Resubmit');
+    await app.fill({ Note: 'Mended' });
+    await expect(app.input('Echo')).toHaveValue('Mended');
     await app.fill({ Echo: 'Mine', Note: 'Two', Account: '4711' });
     await app.press('Submit');
     expect((await submitted()).values).toEqual({ note: 'Two', echo: 'Mine', account: '4711' });
 
-    await app.press('Back', 'Purchase');
+    await app.press('Withdraw', 'Withdraw request', 'Edit & Resubmit');
+    await expect(app.input('Echo')).toHaveValue('Mine');
+
+    await app.page.goto('/new');
+    await app.press('Purchase');
     await expect(app.input('Account')).toHaveValue('4711');
 });
 

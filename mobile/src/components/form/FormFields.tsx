@@ -1,6 +1,7 @@
 import { valueAt, type Field } from '@nodmark/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Messages } from '../../i18n/describe';
 import { Card } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -15,6 +16,8 @@ interface Props {
     form: EntriesForm;
     reading: FormReading;
     messages?: Messages;
+    /** Is given the first field that has a message. */
+    faultRef?: Ref<View>;
     /** In the editor's preview, where no file is taken. */
     isSample?: boolean;
 }
@@ -24,18 +27,18 @@ export function FormFields({
     form,
     reading,
     messages = {},
+    faultRef,
     isSample,
 }: Props): ReactElement {
     const { t } = useTranslation();
+    const errorOf = ({ key }: Field): string | undefined => messages[`values.${key}`];
+    const firstFaulty = fields.find(errorOf);
 
-    function inputFor(field: Field, index: number): ReactElement {
-        const error = messages[`values.${field.key}`];
-        if (field.type === 'file')
-            return <FileField key={index} {...{ field, form, error, isSample }} />;
+    function inputFor(field: Field): ReactElement {
+        const error = errorOf(field);
+        if (field.type === 'file') return <FileField {...{ field, form, error, isSample }} />;
         const value = valueAt(field.type === 'formula' ? reading.values : reading.shown, field.key);
-        return (
-            <FieldInput key={index} {...{ field, fields, value, error }} onChange={form.setValue} />
-        );
+        return <FieldInput {...{ field, fields, value, error }} onChange={form.setValue} />;
     }
 
     return (
@@ -45,7 +48,13 @@ export function FormFields({
                     {t('form.noFields')}
                 </Text>
             ) : (
-                <FieldStack gap={16}>{fields.map(inputFor)}</FieldStack>
+                <FieldStack gap={16}>
+                    {fields.map((field, index) => (
+                        <View key={index} ref={field === firstFaulty ? faultRef : null}>
+                            {inputFor(field)}
+                        </View>
+                    ))}
+                </FieldStack>
             )}
         </Card>
     );

@@ -16,7 +16,8 @@ interface FormState extends DraftInHand {
     reading: FormReading;
     messages: Messages;
     action: Action;
-    hasTried: boolean;
+    /** How often Submit has been pressed. */
+    tries: number;
     progress: UploadProgress | null;
     submit: () => void;
 }
@@ -49,15 +50,15 @@ export function FormSession({ initial, template, children }: Props): ReactElemen
         ({ type, copyFrom }) => type === 'copy' && copyFrom === 'last',
     );
     const lastValues = useResource(copiesLast ? templatesApi.lastValues(template.id) : null).data;
-    const [hasTried, setTried] = useState(false);
+    const [tries, setTries] = useState(0);
     const [progress, setProgress] = useState<UploadProgress | null>(null);
 
     const reading = readForm(template.fields, draft, lastValues);
-    const problems = reading.problems.filter((problem) => hasTried || !isUnfinished(problem));
+    const problems = reading.problems.filter((problem) => tries > 0 || !isUnfinished(problem));
     const messages = { ...messagesOfError(action.error), ...messagesOf(problems) };
 
     function submit(): void {
-        setTried(true);
+        setTries(tries + 1);
         if (reading.problems.length > 0) return;
         action.run(async () => {
             const request = await submitDraft(draft, lastValues, { save, onProgress: setProgress });
@@ -68,7 +69,7 @@ export function FormSession({ initial, template, children }: Props): ReactElemen
     }
 
     return (
-        <FormContext value={{ ...inHand, reading, messages, action, hasTried, progress, submit }}>
+        <FormContext value={{ ...inHand, reading, messages, action, tries, progress, submit }}>
             {children}
         </FormContext>
     );

@@ -44,7 +44,9 @@ function TemplateGrid({ templates }: { templates: Template[] }): ReactElement {
 function Catalogue({ templates }: { templates: Template[] }): ReactElement | ReactElement[] {
     const { t } = useTranslation();
     const isAdmin = useIsAdmin();
-    const categoryOf = (template: Template): string => template.category || t('form.uncategorised');
+    // Headings are in capitals, where "Finance" and "finance" would be two of the same.
+    const categoryOf = ({ category }: Template): string =>
+        (category || t('form.uncategorised')).toUpperCase();
 
     if (templates.length === 0) {
         return (

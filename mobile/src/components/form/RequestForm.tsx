@@ -1,11 +1,14 @@
 import { buildPath, type Template } from '@nodmark/core';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { requestsApi } from '../../api/requests.api';
+import { useResource } from '../../hooks/useResource';
 import type { Draft } from '../../stores/drafts.store';
 import { Beside, Section } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
+import { RejectionNotice } from '../detail/RejectionNotice';
 import { ExpiryNotice } from '../organisation/ExpiryNotice';
 import { PathPreview } from '../timeline/PathPreview';
 import { FormChanges } from './FormChanges';
@@ -13,14 +16,21 @@ import { FormFields } from './FormFields';
 import { FormSession, useFormSession } from './FormSession';
 import { SubmitBar } from './SubmitBar';
 
-function Inputs(): ReactElement {
-    const { draft, form, reading, messages } = useFormSession();
+function Inputs({ onFault }: { onFault: (field: View) => void }): ReactElement {
+    const { draft, form, reading, messages, tries } = useFormSession();
+    const fault = useRef<View>(null);
+    const reportFault = useEffectEvent(() => fault.current && onFault(fault.current));
+    useEffect(() => {
+        if (tries > 0) reportFault();
+    }, [tries]);
+
     return (
         <FormFields
             fields={draft.template.fields}
             form={form}
             reading={reading}
             messages={messages}
+            faultRef={fault}
         />
     );
 }
@@ -46,10 +56,17 @@ interface Props {
 export function RequestForm({ initial, published }: Props): ReactElement {
     const { t } = useTranslation();
     const template = published ?? initial.template;
+    const earlier = useResource(initial.resubmitOf ? requestsApi.one(initial.resubmitOf) : null);
 
     // The notice about a new version is at the top.
     const scroller = useRef<ScrollView>(null);
     useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [template.version]);
+
+    const content = useRef<View>(null);
+    function scrollToField(field: View): void {
+        if (content.current)
+            field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+    }
 
     return (
         <FormSession initial={initial} template={template}>
@@ -60,24 +77,33 @@ export function RequestForm({ initial, published }: Props): ReactElement {
                 footer={<SubmitBar isOpen={published !== undefined} />}
                 scrollRef={scroller}
             >
-                <ExpiryNotice />
-                {!published && <Notice tone="waiting" title={t('refusals.template_unavailable')} />}
-                {template.version !== initial.template.version && (
-                    <FormChanges before={initial.template} />
-                )}
-                <Beside
-                    main={
-                        <Section title={t('form.details')}>
-                            <Inputs />
-                        </Section>
-                    }
-                    side={
-                        <Section title={t('timeline.path')}>
-                            <Path />
-                        </Section>
-                    }
-                />
+                <View ref={content} style={styles.content}>
+                    <ExpiryNotice />
+                    {earlier.data && <RejectionNotice request={earlier.data} />}
+                    {!published && (
+                        <Notice tone="waiting" title={t('refusals.template_unavailable')} />
+                    )}
+                    {template.version !== initial.template.version && (
+                        <FormChanges before={initial.template} />
+                    )}
+                    <Beside
+                        main={
+                            <Section title={t('form.details')}>
+                                <Inputs onFault={scrollToField} />
+                            </Section>
+                        }
+                        side={
+                            <Section title={t('timeline.path')}>
+                                <Path />
+                            </Section>
+                        }
+                    />
+                </View>
             </Screen>
         </FormSession>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { gap: 20 },
+});

@@ -12,7 +12,7 @@ import { EmptyState } from '../common/EmptyState';
 import { NotLoaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { RequestForm } from './RequestForm';
-import { asTypedValues } from './typedValues';
+import { typedAgain } from './typedValues';
 
 function newDraft(template: Template, earlier?: ApprovalRequest): Draft {
     return {
@@ -23,7 +23,7 @@ function newDraft(template: Template, earlier?: ApprovalRequest): Draft {
         template: earlier
             ? { ...template, version: earlier.templateVersion, fields: earlier.fields }
             : template,
-        typed: earlier ? asTypedValues(earlier.fields, earlier.values) : {},
+        typed: earlier ? typedAgain(earlier, template.fields) : {},
         files:
             earlier?.attachments.map((file) => ({
                 ...file,

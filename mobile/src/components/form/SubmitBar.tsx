@@ -13,8 +13,9 @@ import { UploadBar } from './UploadBar';
 
 export function SubmitBar({ isOpen }: { isOpen: boolean }): ReactElement {
     const { t } = useTranslation();
-    const { draft, messages, action, hasTried, progress, submit, saveThen, renewKey } =
+    const { draft, messages, action, tries, progress, submit, saveThen, renewKey } =
         useFormSession();
+    const hasTried = tries > 0;
     const faultyLabels = draft.template.fields
         .filter(({ key }) => hasTried && messages[`values.${key}`])
         .map(({ label }) => label);

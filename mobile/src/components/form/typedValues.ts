@@ -1,7 +1,9 @@
 import {
+    findField,
     readValues,
     valueAt,
     valueKindOf,
+    type ApprovalRequest,
     type Field,
     type Problem,
     type Value,
@@ -47,10 +49,25 @@ function convertNumbers(
 }
 
 /** A request's values, as they would be typed on this device. */
-export function asTypedValues(fields: Field[], values: Values): Values {
+function asTypedValues(fields: Field[], values: Values): Values {
     const typedFields = fields.filter(({ type }) => type !== 'file' && type !== 'formula');
     const typed = convertNumbers(fields, values, asTyped);
     return valuesFor(typedFields, ({ key }) => valueAt(typed, key));
+}
+
+/** What a resubmission starts from. A copy that was never edited goes on following its source. */
+export function typedAgain(earlier: ApprovalRequest, fieldsNow: Field[]): Values {
+    const { fields, values } = earlier;
+    function isFollowing(key: string): boolean {
+        const { type, copyFrom, sourceKey = '' } = findField(fieldsNow, key) ?? {};
+        return (
+            type === 'copy' &&
+            copyFrom !== 'last' &&
+            JSON.stringify(valueAt(values, key)) === JSON.stringify(valueAt(values, sourceKey))
+        );
+    }
+    const typed = asTypedValues(fields, values);
+    return valuesFor(fields, ({ key }) => (isFollowing(key) ? undefined : valueAt(typed, key)));
 }
 
 /** Reads a form by core's rules. `lastValues` are those of the applicant's last request. */
