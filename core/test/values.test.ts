@@ -8,7 +8,7 @@ function compute(expression, values = {}, required = true) {
         fields: [...inputs, field('result', { type: 'formula', expression, required })],
     });
     const read = readValues(fields, values);
-    return read.values.result ?? read.problems[0]?.code;
+    return read.values.result ?? read.problems.at(-1)?.code;
 }
 
 describe('formulas', () => {
@@ -37,6 +37,15 @@ describe('formulas', () => {
         'refuses the syntax of %s',
         (expression) => expect(compute(expression)).toBe('formula_syntax'),
     );
+
+    it('asks for the operand that a required formula lacks', () => {
+        const total = field('total', { type: 'formula', expression: '{a}*{b}', required: true });
+        const { problems } = readValues(
+            definition({ fields: [field('a'), field('b'), total] }).fields,
+            { a: '1' },
+        );
+        expect(problems.map(({ path }) => path)).toEqual(['values.b', 'values.total']);
+    });
 
     it('refuses what is too deep or too large', () => {
         expect(compute(`${'('.repeat(21)}1${')'.repeat(21)}`)).toBe('formula_too_deep');

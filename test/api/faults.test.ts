@@ -25,20 +25,16 @@ async function cutDatabaseOff() {
     return () => administer(`alter database ${name} allow_connections true`);
 }
 
-async function lockRequests() {
-    const blocker = new pg.Client(own.storage.settings.DATABASE_URL);
-    await blocker.connect();
-    await blocker.query('begin; select from requests for update');
-    return blocker;
-}
-
 it('answers 503 while its database hangs, and decides once on the retry', async () => {
     const { ada, request } = await oneRequest(await own.start());
     const approve = () => ada.tryTo('approve', request, {}, { 'Idempotency-Key': 'once' });
-    const blocker = await lockRequests();
-    await expectRefusal(approve(), '503 database_unavailable');
-
-    await blocker.end();
+    let refusal;
+    await whileBlockedBy(
+        own.storage.settings,
+        'select from requests for update',
+        () => (refusal = expectRefusal(approve(), '503 database_unavailable')),
+        () => refusal,
+    );
     expect((await approve()).body.data.history).toHaveLength(2);
 });
 

@@ -5,7 +5,7 @@ import { idSchema, isStorable } from '../schemas/common';
 import type { Value, Values } from '../schemas/requests';
 import type { Field } from '../schemas/templates';
 import { optionsOf, valueAt, valueKindOf } from './fields';
-import { evaluateFormula, parseFormula } from './formula';
+import { evaluateFormula, keysInFormula, parseFormula } from './formula';
 import { decimalFault } from './numbers';
 
 /** A clean value, what is wrong with it, or null for an empty field. */
@@ -57,6 +57,19 @@ function readEntered(field: Field, fields: Field[], input: unknown): Reading {
     return { text: textFault, number: decimalFault, date: dateFault }[kind](value) ?? { value };
 }
 
+/** The required fields, and the operands that a required formula still lacks. */
+function neededKeys(fieldsByKey: Map<string, Field>, read: (field: Field) => Reading): Set<string> {
+    const needed = new Set(
+        [...fieldsByKey.values()].filter((field) => field.required).map(({ key }) => key),
+    );
+    for (const key of needed) {
+        const field = fieldsByKey.get(key);
+        if (field?.type !== 'formula' || 'value' in (read(field) ?? {})) continue;
+        for (const operand of keysInFormula(field.expression ?? '')) needed.add(operand);
+    }
+    return needed;
+}
+
 /**
  * Validates what was entered and computes the formulas, ignoring any result that was sent.
  * `values` holds every field that is in order, so a half-filled form can preview its path.
@@ -94,10 +107,12 @@ export function readValues(
         return readings.get(field.key) ?? null;
     }
 
+    const needed = neededKeys(fieldsByKey, read);
     const entries: [string, Value][] = [];
     const problems: Problem[] = [];
     for (const field of fields) {
-        const reading = read(field) ?? (field.required ? ({ code: 'required' } as const) : null);
+        const reading =
+            read(field) ?? (needed.has(field.key) ? ({ code: 'required' } as const) : null);
         if (reading && 'value' in reading) entries.push([field.key, reading.value]);
         else if (reading) problems.push({ path: `values.${field.key}`, ...reading });
     }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes } from '../../constants/theme';
 import { currentLanguage, LANGUAGES, setLanguage } from '../../i18n';
@@ -9,6 +9,7 @@ import { Column, layout } from '../common/Layout';
 import { Mark } from '../common/Mark';
 import { OfflineBanner } from '../common/Notice';
 import { centredAt, usePageTitle } from '../common/Screen';
+import { Scroller } from '../common/Scroller';
 import { Text } from '../common/Text';
 
 interface Props {
@@ -24,10 +25,7 @@ export function AuthPage({ title, lead, children }: Props): ReactElement {
             <StatusBar style="dark" />
             <OfflineBanner />
             <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
+                <Scroller contentContainerStyle={styles.content}>
                     <Column gap={16} style={centredAt(sizes.dialog)}>
                         <Column gap={6} style={layout.centered}>
                             <Mark size={80} />
@@ -52,7 +50,7 @@ export function AuthPage({ title, lead, children }: Props): ReactElement {
                             ),
                         )}
                     </Column>
-                </ScrollView>
+                </Scroller>
             </KeyboardAvoidingView>
         </SafeAreaView>
     );

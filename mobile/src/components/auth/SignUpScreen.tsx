@@ -1,4 +1,4 @@
-import { foundSchema, joinSchema, type SignUp } from '@nodmark/core';
+import { foundSchema, joinSchema, timeZoneSchema, type SignUp } from '@nodmark/core';
 import { getCalendars } from 'expo-localization';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -26,7 +26,7 @@ export function SignUpScreen(): ReactElement {
             displayName: '',
             email: '',
             password: '',
-            timeZone: getCalendars()[0].timeZone ?? 'UTC',
+            timeZone: timeZoneSchema.catch('UTC').parse(getCalendars()[0].timeZone),
         },
         (details) => authApi.signUp({ ...details, locale: currentLanguage() }),
     );

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { Column } from './Layout';
+import { LongList } from './LongList';
 import { centredAt } from './Screen';
 
 interface Props<T> {
@@ -17,7 +17,7 @@ interface Props<T> {
     onEndReached?: () => void;
 }
 
-/** A screen's list: recycled rows, pulled to refresh, at the page's width. */
+/** A screen's list, pulled to refresh, at the page's width. */
 export function CardList<T>({
     rows,
     keyOf,
@@ -30,7 +30,7 @@ export function CardList<T>({
 }: Props<T>): ReactElement {
     const refresh = useAction();
     return (
-        <FlashList
+        <LongList
             data={rows}
             keyExtractor={keyOf}
             renderItem={({ item }) => <View style={styles.slot}>{renderRow(item)}</View>}
@@ -41,9 +41,6 @@ export function CardList<T>({
             }
             ListFooterComponent={<View style={styles.slot}>{footer}</View>}
             ListEmptyComponent={empty}
-            keyboardShouldPersistTaps="handled"
-            // Holding the first row in place would hide a new one above it.
-            maintainVisibleContentPosition={{ disabled: true }}
             refreshing={refresh.isBusy}
             onRefresh={() => refresh.run(onRefresh)}
             onEndReached={onEndReached}

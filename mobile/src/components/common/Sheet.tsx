@@ -75,7 +75,10 @@ export function Sheet({ title, onClose, footer, roomy, children }: Props): React
     const maxWidth = isWide && !roomy ? sizes.dialog : sizes.sheet;
     return (
         <Layer title={title} onClose={onClose}>
-            <SafeAreaView edges={['top']} style={[styles.scrim, isWide && styles.centred]}>
+            <SafeAreaView
+                edges={['top']}
+                style={[styles.scrim, isWide && (roomy ? styles.hung : styles.centred)]}
+            >
                 <SafeAreaView
                     edges={isWide ? [] : ['bottom']}
                     style={[styles.sheet, isWide && styles.dialog, { maxWidth }]}
@@ -117,6 +120,8 @@ const styles = StyleSheet.create({
         backgroundColor: colors.scrim,
     },
     centred: { justifyContent: 'center', paddingBottom: 24 },
+    // A centred form would move under the pointer whenever its height changed.
+    hung: { justifyContent: 'flex-start', paddingTop: 48, paddingBottom: 48 },
     sheet: {
         zIndex: 1,
         flexShrink: 1,

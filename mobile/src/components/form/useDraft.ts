@@ -1,7 +1,9 @@
 import type { Template } from '@nodmark/core';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import type { Action } from '../../hooks/useAction';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { newId } from '../../services/newId';
 import { releaseFiles, saveDraft, type Draft } from '../../stores/drafts.store';
@@ -47,6 +49,11 @@ export function useDraft(initial: Draft, template: Template, action: Action): Dr
     }
     const saveThen = (next: () => void): void => action.run(() => save(draft).then(next), 'save');
     const guard = useUnsavedGuard(isUnsaved, saveThen);
+
+    // A phone may end an app in the background without notice. A browser asks first.
+    const isAtRisk = !useIsInFront() && Platform.OS !== 'web' && isUnsaved;
+    const saveQuietly = useEffectEvent(() => saveThen(() => undefined));
+    useEffect(() => (isAtRisk ? saveQuietly() : undefined), [isAtRisk]);
 
     const close = useEffectEvent(async () => {
         // A session that ends closes the form with no chance to ask.

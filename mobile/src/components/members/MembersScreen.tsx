@@ -5,7 +5,6 @@ import { usePeople } from '../../hooks/usePeople';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { TopTabs } from '../common/TopTabs';
-import { AsleepWhenBehind } from '../requests/AsleepWhenBehind';
 import { MemberList } from './MemberList';
 import { RoleList } from './RoleList';
 
@@ -32,11 +31,7 @@ export function MembersScreen(): ReactElement {
             }
         >
             <Loaded reading={reading}>
-                {(people) => (
-                    <AsleepWhenBehind>
-                        <List people={people} reload={reading.reload} />
-                    </AsleepWhenBehind>
-                )}
+                {(people) => <List people={people} reload={reading.reload} />}
             </Loaded>
         </Screen>
     );

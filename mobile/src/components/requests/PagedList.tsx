@@ -9,7 +9,6 @@ import { CardList } from '../common/CardList';
 import { layout } from '../common/Layout';
 import { NotLoaded, RefreshFailure, Spinner } from '../common/Loaded';
 import { ErrorNotice } from '../common/Notice';
-import { AsleepWhenBehind } from './AsleepWhenBehind';
 import { useSteadyRows, type SteadyRow } from './useSteadyRows';
 
 interface Props<Row> {
@@ -40,18 +39,16 @@ function Rows<Row>({
     const more = useAction();
     return (
         <View style={layout.fill} {...watchHand}>
-            <AsleepWhenBehind>
-                <CardList
-                    rows={rows}
-                    keyOf={({ row }) => keyOf(row)}
-                    renderRow={renderRow}
-                    header={reading.error ? <RefreshFailure reading={reading} /> : null}
-                    footer={more.isBusy ? <Spinner /> : <ErrorNotice {...more} />}
-                    empty={empty}
-                    onRefresh={reading.reload}
-                    onEndReached={() => page.nextCursor && more.run(() => showMore(resource))}
-                />
-            </AsleepWhenBehind>
+            <CardList
+                rows={rows}
+                keyOf={({ row }) => keyOf(row)}
+                renderRow={renderRow}
+                header={reading.error ? <RefreshFailure reading={reading} /> : null}
+                footer={more.isBusy ? <Spinner /> : <ErrorNotice {...more} />}
+                empty={empty}
+                onRefresh={reading.reload}
+                onEndReached={() => page.nextCursor && more.run(() => showMore(resource))}
+            />
         </View>
     );
 }

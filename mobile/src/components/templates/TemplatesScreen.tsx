@@ -14,7 +14,6 @@ import { IconTile } from '../common/Icon';
 import { Loaded } from '../common/Loaded';
 import { MenuRow } from '../common/MenuRow';
 import { Screen } from '../common/Screen';
-import { AsleepWhenBehind } from '../requests/AsleepWhenBehind';
 
 const TONES: Record<TemplateStatus, Tone> = {
     draft: 'waiting',
@@ -56,31 +55,29 @@ export function TemplatesScreen(): ReactElement {
         <Screen title={t('nav.templates')} backTo="/me" holdsList>
             <Loaded reading={reading}>
                 {(templates) => (
-                    <AsleepWhenBehind>
-                        <CardList
-                            rows={[...templates].sort(
-                                (a, b) => Number(isArchived(a)) - Number(isArchived(b)),
-                            )}
-                            keyOf={(template) => template.id}
-                            renderRow={(template) => <TemplateCard template={template} />}
-                            header={
-                                <Button
-                                    kind="add"
-                                    icon="add"
-                                    label={t('templates.new')}
-                                    onPress={() => router.push('/templates/new')}
-                                />
-                            }
-                            empty={
-                                <EmptyState
-                                    icon="documents-outline"
-                                    title={t('templates.noneTitle')}
-                                    message={t('templates.noneMessage')}
-                                />
-                            }
-                            onRefresh={reading.reload}
-                        />
-                    </AsleepWhenBehind>
+                    <CardList
+                        rows={[...templates].sort(
+                            (a, b) => Number(isArchived(a)) - Number(isArchived(b)),
+                        )}
+                        keyOf={(template) => template.id}
+                        renderRow={(template) => <TemplateCard template={template} />}
+                        header={
+                            <Button
+                                kind="add"
+                                icon="add"
+                                label={t('templates.new')}
+                                onPress={() => router.push('/templates/new')}
+                            />
+                        }
+                        empty={
+                            <EmptyState
+                                icon="documents-outline"
+                                title={t('templates.noneTitle')}
+                                message={t('templates.noneMessage')}
+                            />
+                        }
+                        onRefresh={reading.reload}
+                    />
                 )}
             </Loaded>
         </Screen>
