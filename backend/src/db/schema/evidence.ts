@@ -1,18 +1,14 @@
 import type { SignatureMethod, UploadPurpose } from '@nodmark/core';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { idOf, instant } from './columns';
 import { members, organisations } from './people';
 import { requests, tasks } from './requests';
 
 export const uploads = pgTable('uploads', {
     id: uuid().primaryKey(),
     purpose: text().$type<UploadPurpose>().notNull(),
-    orgId: uuid()
-        .notNull()
-        .references(() => organisations.id),
-    uploaderId: uuid()
-        .notNull()
-        .references(() => members.id),
+    orgId: idOf(organisations),
+    uploaderId: idOf(members),
     fileName: text().notNull(),
     mime: text().notNull(),
     sizeBytes: integer().notNull(),
@@ -24,14 +20,10 @@ export type UploadRow = typeof uploads.$inferSelect;
 export const attachments = pgTable(
     'attachments',
     {
-        requestId: uuid()
-            .notNull()
-            .references(() => requests.id),
+        requestId: idOf(requests),
         position: integer().notNull(),
         fieldKey: text().notNull(),
-        uploadId: uuid()
-            .notNull()
-            .references(() => uploads.id),
+        uploadId: idOf(uploads),
     },
     (table) => [
         primaryKey({ columns: [table.requestId, table.position] }),
@@ -54,9 +46,7 @@ export const signatures = pgTable('signatures', {
 export const seals = pgTable(
     'seals',
     {
-        requestId: uuid()
-            .notNull()
-            .references(() => requests.id),
+        requestId: idOf(requests),
         position: integer().notNull(),
         /** The signed task, or null for the seal on the outcome. */
         taskId: uuid().references(() => tasks.id),

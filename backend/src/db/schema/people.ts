@@ -11,7 +11,7 @@ import {
     uuid,
     type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { idOf, instant } from './columns';
 
 export const organisations = pgTable('organisations', {
     id: uuid().primaryKey(),
@@ -33,9 +33,7 @@ export const members = pgTable(
     'members',
     {
         id: uuid().primaryKey(),
-        orgId: uuid()
-            .notNull()
-            .references(() => organisations.id),
+        orgId: idOf(organisations),
         email: text().notNull().unique('members_email'),
         passwordHash: text().notNull(),
         displayName: text().notNull(),
@@ -54,9 +52,7 @@ export const approverRoles = pgTable(
     'approver_roles',
     {
         id: uuid().primaryKey(),
-        orgId: uuid()
-            .notNull()
-            .references(() => organisations.id),
+        orgId: idOf(organisations),
         name: text().notNull(),
         memberIds: uuid().array().notNull(),
     },
@@ -67,9 +63,7 @@ export const sessions = pgTable(
     'sessions',
     {
         tokenHash: text().primaryKey(),
-        memberId: uuid()
-            .notNull()
-            .references(() => members.id),
+        memberId: idOf(members),
         expiresAt: instant().notNull(),
         // On the session, so that pushes stop whenever and however it ends.
         pushToken: text().unique('sessions_push_token'),

@@ -26,16 +26,14 @@ import {
     uuid,
     type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { idOf, instant } from './columns';
 import { members, organisations } from './people';
 import { templateVersions } from './templates';
 
 export const serialCounters = pgTable(
     'serial_counters',
     {
-        orgId: uuid()
-            .notNull()
-            .references(() => organisations.id),
+        orgId: idOf(organisations),
         day: date().notNull(),
         issued: integer().notNull(),
     },
@@ -46,15 +44,11 @@ export const requests = pgTable(
     'requests',
     {
         id: uuid().primaryKey(),
-        orgId: uuid()
-            .notNull()
-            .references(() => organisations.id),
+        orgId: idOf(organisations),
         serialNo: text().notNull(),
         templateId: uuid().notNull(),
         templateVersion: integer().notNull(),
-        applicantId: uuid()
-            .notNull()
-            .references(() => members.id),
+        applicantId: idOf(members),
         applicantName: text().notNull(),
         values: jsonb().$type<Values>().notNull(),
         keyValues: jsonb().$type<KeyValue[]>().notNull(),
@@ -91,15 +85,11 @@ export const tasks = pgTable(
     'tasks',
     {
         id: uuid().primaryKey(),
-        requestId: uuid()
-            .notNull()
-            .references(() => requests.id),
+        requestId: idOf(requests),
         stepIndex: integer().notNull(),
         /** Its place within the step. */
         position: integer().notNull(),
-        approverId: uuid()
-            .notNull()
-            .references(() => members.id),
+        approverId: idOf(members),
         approverName: text().notNull(),
         origin: text().$type<TaskOrigin>().notNull(),
         inPlaceOf: jsonb().$type<Person>(),
@@ -136,9 +126,7 @@ export const tasks = pgTable(
 export const history = pgTable(
     'history',
     {
-        requestId: uuid()
-            .notNull()
-            .references(() => requests.id),
+        requestId: idOf(requests),
         position: integer().notNull(),
         action: text().$type<Action>().notNull(),
         actorId: uuid().notNull(),
@@ -168,13 +156,9 @@ export const notifications = pgTable(
     'notifications',
     {
         id: uuid().primaryKey(),
-        memberId: uuid()
-            .notNull()
-            .references(() => members.id),
+        memberId: idOf(members),
         kind: text().$type<NotificationKind>().notNull(),
-        requestId: uuid()
-            .notNull()
-            .references(() => requests.id),
+        requestId: idOf(requests),
         sentAt: instant().notNull(),
         readAt: instant(),
     },

@@ -9,16 +9,14 @@ import {
     text,
     uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from './columns';
+import { idOf, instant } from './columns';
 import { organisations } from './people';
 
 export const templates = pgTable(
     'templates',
     {
         id: uuid().primaryKey(),
-        orgId: uuid()
-            .notNull()
-            .references(() => organisations.id),
+        orgId: idOf(organisations),
         status: text().$type<TemplateStatus>().notNull().default('draft'),
         version: integer().notNull().default(0),
         draft: jsonb().$type<Definition>().notNull(),
@@ -32,9 +30,7 @@ export type TemplateRow = typeof templates.$inferSelect;
 export const templateVersions = pgTable(
     'template_versions',
     {
-        templateId: uuid()
-            .notNull()
-            .references(() => templates.id),
+        templateId: idOf(templates),
         version: integer().notNull(),
         name: text().notNull(),
         category: text().notNull(),
