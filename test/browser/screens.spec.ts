@@ -25,6 +25,9 @@ function layoutFaults() {
 
 for (const [locale, words] of Object.entries({ en, zh })) {
     for (const [size, device] of Object.entries(SIZES)) {
+        // Each language and each size once, unless all four pairs are asked for.
+        if ((locale === 'en') !== (size === 'phone') && !process.env.ALL_SCREENS) continue;
+
         test(`every screen is sound at ${size} size, in ${locale}`, async ({ open }, info) => {
             test.slow();
             for (const [person, path, stops] of tours(words, await prepareOffices(locale))) {
@@ -42,8 +45,6 @@ for (const [locale, words] of Object.entries({ en, zh })) {
                     await app.page.screenshot({ path: info.outputPath(`${name}.png`) });
 
                     expect.soft(await app.page.evaluate(layoutFaults), name).toEqual([]);
-                    // Once in each language and at each size covers every element.
-                    if ((locale === 'en') !== (size === 'phone')) continue;
                     const { violations } = await new AxeBuilder({ page: app.page })
                         .setLegacyMode()
                         .analyze();

@@ -3,7 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The app has no use for Reanimated, and even its mock is slow to load.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
