@@ -2,15 +2,22 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import manifest from '../../package.json';
 
-const built = (file) => path.join(__dirname, '../../backend/dist', file);
+/** Node's arguments in one of the root's scripts, to run from any folder. */
+function argumentsOf(script) {
+    const [, ...words] = manifest.scripts[script].split(' ');
+    return words.map((word) =>
+        word.startsWith('--') ? word : path.join(__dirname, '../..', word),
+    );
+}
 
 // Run from the data folder, so that a developer's .env never reaches a test.
 const optionsFor = (settings) => ({ cwd: settings.DATA_DIR, env: { PORT: '0', ...settings } });
 
 /** Starts the production build in a process of its own. */
 export async function startServer(settings) {
-    const child = spawn(process.execPath, [built('index.js')], optionsFor(settings));
+    const child = spawn(process.execPath, argumentsOf('start'), optionsFor(settings));
     const exited = once(child, 'close');
     let output = '';
     const url: string = await new Promise((resolve, reject) => {
@@ -35,6 +42,6 @@ export async function startServer(settings) {
 }
 
 export async function runAdmin(settings, ...words) {
-    const command = [built('admin.js'), ...words];
+    const command = [...argumentsOf('admin'), ...words];
     return (await promisify(execFile)(process.execPath, command, optionsFor(settings))).stdout;
 }

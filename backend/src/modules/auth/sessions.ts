@@ -3,6 +3,7 @@ import { DAY_MS, Refusal, type Device, type Session } from '@nodmark/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context, Services } from '../../context';
 import { inTransaction, prepared } from '../../db/database';
+import { jsonObject } from '../../db/json';
 import {
     members,
     organisations,
@@ -31,17 +32,19 @@ export const isLiveSession = and(
 const callerByToken = prepared((db) =>
     db
         .select({
-            id: members.id,
-            orgId: members.orgId,
-            displayName: members.displayName,
-            role: members.role,
-            locale: members.locale,
-            timeZone: organisations.timeZone,
-            trialEndsAt: organisations.trialEndsAt,
-            subscriptionStatus: organisations.subscriptionStatus,
-            directoryRevision: organisations.directoryRevision,
-            tokenHash: sessions.tokenHash,
-            sessionEndsAt: sessions.expiresAt,
+            caller: jsonObject<Caller>({
+                id: members.id,
+                orgId: members.orgId,
+                displayName: members.displayName,
+                role: members.role,
+                locale: members.locale,
+                timeZone: organisations.timeZone,
+                trialEndsAt: organisations.trialEndsAt,
+                subscriptionStatus: organisations.subscriptionStatus,
+                directoryRevision: organisations.directoryRevision,
+                tokenHash: sessions.tokenHash,
+                sessionEndsAt: sessions.expiresAt,
+            }),
         })
         .from(sessions)
         .innerJoin(members, and(eq(members.id, sessions.memberId), sql`${members.active}`))
@@ -55,7 +58,7 @@ export async function findCaller(
     tokenHash: string,
 ): Promise<Caller | undefined> {
     const at = now();
-    const [caller] = await callerByToken(db).execute({ tokenHash, now: at });
+    const caller = (await callerByToken(db).execute({ tokenHash, now: at }))[0]?.caller;
     // Renewed once a day at most, so that reading stays free of writes.
     if (caller && Date.parse(caller.sessionEndsAt) - Date.parse(at) < SESSION_MS - DAY_MS) {
         const expiresAt = addMs(at, SESSION_MS);

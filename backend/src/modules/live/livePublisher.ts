@@ -15,7 +15,7 @@ export interface Broadcast {
 
 /** A NOTIFY payload holds 8,000 bytes. */
 const IDS_PER_BROADCAST = 150;
-const BATCH_MS = 10;
+const BATCH_MS = 25;
 const RETRY_MS = 1000;
 
 /**
