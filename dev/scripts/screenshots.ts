@@ -37,7 +37,7 @@ async function sign(page: Page): Promise<void> {
         const turn = step / 2.7;
         await page.mouse.move(
             60 + step * 2.2 + 0.4 * height * Math.sin(turn),
-            600 + height * (Math.cos(turn) - 1),
+            580 + height * (Math.cos(turn) - 1),
         );
         if (step === 0) await page.mouse.down();
     }
