@@ -86,6 +86,9 @@ export class Refusal extends Error {
     }
 }
 
+export const invalidInput = (problems: Problem[]): Refusal =>
+    new Refusal('invalid_input', { problems });
+
 export function refuseProblems(problems: Problem[]): void {
-    if (problems.length > 0) throw new Refusal('invalid_input', { problems });
+    if (problems.length > 0) throw invalidInput(problems);
 }

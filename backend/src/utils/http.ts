@@ -1,10 +1,10 @@
-import { check, idSchema, Refusal, type Page } from '@nodmark/core';
+import { check, idSchema, invalidInput, Refusal, type Page } from '@nodmark/core';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 
 export function parse<T>(schema: z.ZodType<T>, input: unknown): T {
     const result = check(schema, input ?? {});
-    if (!result.ok) throw new Refusal('invalid_input', { problems: result.problems });
+    if (!result.ok) throw invalidInput(result.problems);
     return result.value;
 }
 

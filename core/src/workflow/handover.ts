@@ -1,4 +1,4 @@
-import { Refusal } from '../refusals';
+import { invalidInput, Refusal } from '../refusals';
 import type { ApprovalRequest, Reassignment } from '../schemas/requests';
 import { assign, fallToAdmins, qualifies, successorOf, type Assignment } from './approvers';
 import { activeAmong, personOf, type Directory, type DirectoryMember } from './directory';
@@ -34,16 +34,12 @@ export function reassign({ memberId, stepIndex, replacesTaskId, reason }: Reassi
         const next = new Transition(request, moment);
         next.requireUndecided(stepIndex);
         if (stepIndex !== request.currentStepIndex) {
-            throw new Refusal('invalid_input', {
-                problems: [{ path: 'stepIndex', code: 'invalid' }],
-            });
+            throw invalidInput([{ path: 'stepIndex', code: 'invalid' }]);
         }
         const replaced = replacesTaskId ? requireOpenTask(request, replacesTaskId) : undefined;
         const [newcomer] = activeAmong([memberId], directory);
         if (!newcomer) {
-            throw new Refusal('invalid_input', {
-                problems: [{ path: 'memberId', code: 'unknown_member' }],
-            });
+            throw invalidInput([{ path: 'memberId', code: 'unknown_member' }]);
         }
         const bar = barToJoining(request, memberId, directory);
         if (bar) throw new Refusal(bar, { field: 'memberId' });

@@ -1,5 +1,6 @@
 import {
     mayResubmit,
+    invalidInput,
     Refusal,
     submit,
     subscriptionAt,
@@ -15,9 +16,8 @@ import { announceChange, createRequest } from './changeRequest';
 import { onlyOnce } from './idempotency';
 import { readRequest } from './loadRequest';
 
-const refuseClearedFile = refuseOn(
-    'attachments_upload_id_uploads_id_fk',
-    () => new Refusal('invalid_input', { problems: [{ path: 'values', code: 'unknown_file' }] }),
+const refuseClearedFile = refuseOn('attachments_upload_id_uploads_id_fk', () =>
+    invalidInput([{ path: 'values', code: 'unknown_file' }]),
 );
 
 export function submitRequest(

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { LIMITS, Refusal } from '@nodmark/core';
+import { LIMITS, invalidInput, Refusal } from '@nodmark/core';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import type { StoredFile } from '../../services/fileStore';
@@ -38,5 +38,5 @@ export async function receiveFile(req: Request, res: Response, id: string): Prom
     }
     const [save] = saves;
     if (save) return save;
-    throw new Refusal('invalid_input', { problems: [{ path: 'file', code: 'required' }] });
+    throw invalidInput([{ path: 'file', code: 'required' }]);
 }
